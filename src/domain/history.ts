@@ -1,0 +1,36 @@
+import { type DayRecords, sortDays } from './dayRecord';
+import { type AnyFact, type FactSources, findFact } from './fact';
+import type { LocalDate } from './localDate';
+import { searchFacts } from './search';
+
+export interface HistoryGroup {
+  readonly date: LocalDate;
+  readonly facts: readonly AnyFact[];
+}
+
+/** Every read fact under its stored date, most recent first. */
+export function groupHistory(sources: FactSources, days: DayRecords): HistoryGroup[] {
+  return sortDays(days)
+    .reverse()
+    .map(({ date, readEvents }) => ({
+      date,
+      facts: readEvents
+        .map((event) => findFact(sources, event.factId))
+        .filter((fact) => fact !== undefined)
+        .reverse(),
+    }))
+    .filter((group) => group.facts.length > 0);
+}
+
+/** The facts that match `terms` as one flat list, with each date before its facts. */
+export function searchHistory(
+  groups: readonly HistoryGroup[],
+  terms: readonly string[],
+): (LocalDate | AnyFact)[] {
+  const rows: (LocalDate | AnyFact)[] = [];
+  groups.forEach(({ date, facts }) => {
+    const matches = searchFacts(facts, terms);
+    if (matches.length > 0) rows.push(date, ...matches);
+  });
+  return rows;
+}

@@ -1,0 +1,53 @@
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { formatISO } from 'date-fns/formatISO';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import * as v from 'valibot';
+
+/** A Gregorian calendar date, `YYYY-MM-DD`. String order is chronological order. */
+export type LocalDate = `${number}-${number}-${number}`;
+
+/** A wall-clock time, `HH:mm`. */
+export type LocalTime = string;
+
+export const localDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((date) => toLocalDate(toNoon(date)) === date, 'Expected a date that exists'),
+  v.transform((date) => date as LocalDate),
+);
+
+/** An instant, as `Date.prototype.toISOString` writes it. */
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+/** Noon exists on daylight-saving days, whereas some time zones skip midnight. */
+function toNoon(date: string): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
+function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' }) as LocalDate;
+}
+
+export function getLocalDate(instant: Date, timeZone: string): LocalDate {
+  return toLocalDate(toZonedTime(instant, timeZone));
+}
+
+export function getInstant(date: LocalDate, time: LocalTime, timeZone: string): Date {
+  return fromZonedTime(`${date}T${time}:00`, timeZone);
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(toNoon(date), dayCount));
+}
+
+/** Days since 1970-01-01. A date-only string parses as UTC, so the result is an integer. */
+export function getEpochDay(date: LocalDate): number {
+  return Date.parse(date) / millisecondsInDay;
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function getWeekdayIndex(date: LocalDate): number {
+  return toNoon(date).getDay();
+}

@@ -1,0 +1,22 @@
+const WEEKS_PER_YEAR = 52;
+
+export type PlanId = 'weekly' | 'yearly';
+
+export interface Product {
+  readonly planId: PlanId;
+  /** Per billing period, in major units of `currencyCode`. */
+  readonly price: number;
+  readonly currencyCode: string;
+  /** 0 if the plan has no trial, or the user has had it. */
+  readonly trialDays: number;
+}
+
+export function getWeeklyPrice(product: Product): number {
+  return product.planId === 'yearly' ? product.price / WEEKS_PER_YEAR : product.price;
+}
+
+/** The fraction that `product` saves on the dearest of `products`, rounded down to a whole percent. */
+export function computeSaving(product: Product, products: readonly Product[]): number {
+  const highestWeeklyPrice = Math.max(...products.map(getWeeklyPrice));
+  return Math.floor(100 * (1 - getWeeklyPrice(product) / highestWeeklyPrice)) / 100;
+}

@@ -1,0 +1,92 @@
+import type { ReadingState } from './dailySet';
+import { type DayRecords, isDayCompleted } from './dayRecord';
+import { type Catalogue, findFact, isQuizFact } from './fact';
+import { addLocalDays, getWeekdayIndex, type LocalDate } from './localDate';
+import type { ReviewState } from './quizSelection';
+import { isAnswered, isAnsweredCorrectly } from './quizSession';
+import { MASTERED_BOX } from './review';
+import type { TopicId } from './topics';
+
+const DAYS_PER_WEEK = 7;
+const HEATMAP_WEEK_COUNT = 16;
+
+export interface ProgressTotals {
+  readonly readCount: number;
+  /** 0 to 1; null before the first answer. */
+  readonly quizAccuracy: number | null;
+  readonly masteredCount: number;
+}
+
+export interface TopicProgress {
+  readonly readCount: number;
+  readonly factCount: number;
+}
+
+export type ActivityLevel = 'none' | 'partial' | 'completed';
+
+export interface DayActivity {
+  readonly date: LocalDate;
+  readonly level: ActivityLevel;
+}
+
+function computeQuizAccuracy(days: DayRecords): number | null {
+  const answers = [...days.values()].flatMap((day) => day.quizSessions.flat()).filter(isAnswered);
+  return answers.length > 0 ? answers.filter(isAnsweredCorrectly).length / answers.length : null;
+}
+
+export function computeProgressTotals(state: ReadingState & ReviewState): ProgressTotals {
+  const masteredItems = [...state.reviewItems.values()].filter(
+    (item) => item.box >= MASTERED_BOX && isQuizFact(findFact(state, item.factId)),
+  );
+  return {
+    readCount: [...state.readFactIds].filter((factId) => findFact(state, factId)).length,
+    quizAccuracy: computeQuizAccuracy(state.days),
+    masteredCount: masteredItems.length,
+  };
+}
+
+export function computeTopicProgress(
+  catalogue: Catalogue,
+  readFactIds: ReadonlySet<string>,
+  topicId: TopicId,
+): TopicProgress {
+  const facts = catalogue.activeFactsByTopic[topicId];
+  return {
+    readCount: facts.filter((fact) => readFactIds.has(fact.id)).length,
+    factCount: facts.length,
+  };
+}
+
+function getActivityLevel(days: DayRecords, date: LocalDate): ActivityLevel {
+  if (isDayCompleted(days, date)) return 'completed';
+  const day = days.get(date);
+  const hasActivity =
+    day && (day.readEvents.length > 0 || day.quizSessions.flat().some(isAnswered));
+  return hasActivity ? 'partial' : 'none';
+}
+
+function getWeekActivity(days: DayRecords, firstDate: LocalDate): DayActivity[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+    const date = addLocalDays(firstDate, dayIndex);
+    return { date, level: getActivityLevel(days, date) };
+  });
+}
+
+/** The seven days that end with `today`. */
+export function getRecentActivity(days: DayRecords, today: LocalDate): DayActivity[] {
+  return getWeekActivity(days, addLocalDays(today, 1 - DAYS_PER_WEEK));
+}
+
+/** Sixteen calendar weeks, oldest first, ending with `today`. `firstWeekdayIndex` 0 is Sunday. */
+export function buildHeatmap(
+  days: DayRecords,
+  today: LocalDate,
+  firstWeekdayIndex: number,
+): DayActivity[][] {
+  const daysIntoWeek = (getWeekdayIndex(today) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return Array.from({ length: HEATMAP_WEEK_COUNT }, (_, weekIndex) => {
+    const weeksAgo = HEATMAP_WEEK_COUNT - 1 - weekIndex;
+    const firstDate = addLocalDays(today, -daysIntoWeek - weeksAgo * DAYS_PER_WEEK);
+    return getWeekActivity(days, firstDate).filter((day) => day.date <= today);
+  });
+}

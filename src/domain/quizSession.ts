@@ -1,0 +1,78 @@
+import {
+  type Choice,
+  CHOICES,
+  CORRECT_CHOICE,
+  type DayRecord,
+  type DayRecords,
+  type QuizItem,
+} from './dayRecord';
+import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
+import type { LocalDate } from './localDate';
+import { type RandomGenerator, sampleValues } from './random';
+
+export interface QuizQuestion extends QuizItem {
+  readonly fact: QuizFact;
+}
+
+interface QuizSessionState extends FactSources {
+  readonly today: LocalDate;
+  readonly days: DayRecords;
+}
+
+export function createQuizItems(factIds: readonly string[], random: RandomGenerator): QuizItem[] {
+  return factIds.map((factId) => ({
+    factId,
+    choiceOrder: sampleValues(CHOICES, CHOICES.length, random),
+    selectedChoice: null,
+  }));
+}
+
+/** Joins `items` to their facts, without those deleted, retired or left with no question. */
+export function getQuizQuestions(sources: FactSources, items: readonly QuizItem[]): QuizQuestion[] {
+  return items.flatMap((item) => {
+    const fact = findFact(sources, item.factId);
+    return isQuizFact(fact) ? [{ ...item, fact }] : [];
+  });
+}
+
+export function getChoiceText(fact: FactQuestion, choice: Choice): string {
+  return fact.distractors[choice - 1] ?? fact.answer;
+}
+
+export function isAnswered(item: QuizItem): boolean {
+  return item.selectedChoice !== null;
+}
+
+export function isAnsweredCorrectly(item: QuizItem): boolean {
+  return item.selectedChoice === CORRECT_CHOICE;
+}
+
+/** Today's last session, if it still has a question to answer. */
+export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | undefined {
+  const session = state.days.get(state.today)?.quizSessions.at(-1) ?? [];
+  return getQuizQuestions(state, session).every(isAnswered) ? undefined : session;
+}
+
+/** Sets `selectedChoice` on the item for `factId`. The first answer stands. */
+export function selectChoice(
+  items: readonly QuizItem[],
+  factId: string,
+  choice: Choice,
+): QuizItem[] {
+  return items.map((item) =>
+    item.factId === factId && !isAnswered(item) ? { ...item, selectedChoice: choice } : item,
+  );
+}
+
+/** A question shown before midnight and answered after it starts a session on the new `day`. */
+export function recordAnswer(
+  day: DayRecord,
+  { factId, choiceOrder }: QuizItem,
+  choice: Choice,
+): DayRecord {
+  const session = day.quizSessions.at(-1);
+  const quizSessions = session?.some((item) => item.factId === factId)
+    ? [...day.quizSessions.slice(0, -1), selectChoice(session, factId, choice)]
+    : [...day.quizSessions, [{ factId, choiceOrder, selectedChoice: choice }]];
+  return { ...day, quizSessions };
+}

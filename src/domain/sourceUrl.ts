@@ -1,0 +1,22 @@
+/** A scheme and its colon. The lookahead excludes a host with a port, as in `nasa.gov:8080`. */
+const SCHEME_PATTERN = /^([a-z][a-z0-9+.-]*):(?!\d{1,5}(?:[/?#]|$))/i;
+const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#.@\\]+(?:\.[^\s/?#.@\\]+)+(?:[/?#]\S*)?$/;
+
+export function getUrlScheme(url: string): string | undefined {
+  return SCHEME_PATTERN.exec(url)?.[1]?.toLowerCase();
+}
+
+/** Lower-cases the scheme, which the iOS in-app browser requires, or adds `https://`. */
+export function normalizeUrl(url: string): string {
+  const scheme = getUrlScheme(url);
+  return scheme ? scheme + url.slice(scheme.length) : `https://${url.replace(/^\/\//, '')}`;
+}
+
+export function isWebUrl(url: string): boolean {
+  return WEB_URL_PATTERN.test(url);
+}
+
+/** `https://www.nasa.gov/moon/` becomes `nasa.gov/moon`. */
+export function getDisplayUrl(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/, '').replace(/\/$/, '');
+}
