@@ -1,0 +1,4 @@
+import { runCli } from './cli';
+import { runIllustrationsCommand } from './illustrationsCommand';
+
+void runCli(runIllustrationsCommand);

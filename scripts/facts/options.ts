@@ -1,0 +1,20 @@
+import { parseArgs } from 'node:util';
+
+import { DEFAULT_INDEX_PATH } from './illustrations';
+import { DEFAULT_FACTS_DIRECTORY } from './packs';
+
+export interface CatalogueOptions {
+  readonly factsDirectory: string;
+  readonly indexPath: string;
+}
+
+export function parseCatalogueOptions(args: string[]): CatalogueOptions {
+  const { values } = parseArgs({
+    args,
+    options: {
+      facts: { type: 'string', default: DEFAULT_FACTS_DIRECTORY },
+      index: { type: 'string', default: DEFAULT_INDEX_PATH },
+    },
+  });
+  return { factsDirectory: values.facts, indexPath: values.index };
+}
