@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import * as v from 'valibot';
 
 export interface Logger {
@@ -18,6 +20,11 @@ const errorSchema = v.object({ message: v.string(), cause: v.optional(v.unknown(
 export function getErrorMessage(error: unknown): string {
   if (!v.is(errorSchema, error)) return String(error);
   return error.cause ? `${error.message}: ${getErrorMessage(error.cause)}` : error.message;
+}
+
+export function parseDirectory(optionName: string, value: string): string {
+  if (statSync(value, { throwIfNoEntry: false })?.isDirectory()) return value;
+  throw new Error(`${optionName}: expected an existing directory, received "${value}"`);
 }
 
 export async function runCli(command: Command): Promise<void> {

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { INTERFACE_EMOJI, TOPIC_EMOJI } from '../../src/catalogue/interfaceEmoji';
@@ -77,4 +77,12 @@ export function renderIllustrationIndex(facts: readonly Fact[]): string {
     '};',
     '',
   ].join('\n');
+}
+
+export function checkIllustrationIndex(facts: readonly Fact[], indexPath: string): Violation[] {
+  const indexSource = existsSync(indexPath) ? readFileSync(indexPath, 'utf8') : '';
+  // Git may check the file out with CRLF line endings on Windows.
+  if (indexSource.replaceAll('\r\n', '\n') === renderIllustrationIndex(facts)) return [];
+  const message = 'The index is missing or stale: run `npm run facts:illustrations`';
+  return [{ fileName: indexPath, message }];
 }

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { parseDirectory } from './cli';
 import { DEFAULT_INDEX_PATH } from './illustrations';
 import { DEFAULT_FACTS_DIRECTORY } from './packs';
 
@@ -16,5 +17,5 @@ export function parseCatalogueOptions(args: string[]): CatalogueOptions {
       index: { type: 'string', default: DEFAULT_INDEX_PATH },
     },
   });
-  return { factsDirectory: values.facts, indexPath: values.index };
+  return { factsDirectory: parseDirectory('--facts', values.facts), indexPath: values.index };
 }

@@ -23,3 +23,7 @@ export function createViolation(fact: Fact, field: keyof Fact, message: string):
 export function formatViolation({ fileName, factId, field, message }: Violation): string {
   return [fileName, factId, field, message].filter((part) => part !== undefined).join(': ');
 }
+
+export function formatPercentage(ratio: number): string {
+  return ratio.toLocaleString('en', { style: 'percent', maximumFractionDigits: 2 });
+}

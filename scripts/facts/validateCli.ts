@@ -1,0 +1,4 @@
+import { runCli } from './cli';
+import { runValidateCommand } from './validateCommand';
+
+void runCli(runValidateCommand);
