@@ -1,0 +1,4 @@
+import { runCli } from '../facts/cli';
+import { runVerifyCommand } from './verifyCommand';
+
+void runCli(runVerifyCommand);
