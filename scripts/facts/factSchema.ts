@@ -6,7 +6,7 @@ import { isWebUrl } from '../../src/domain/sourceUrl';
 import type { TopicId } from '../../src/domain/topics';
 import { createTextSchema, MAX_LENGTHS } from '../../src/domain/userFact';
 
-const ID_PREFIXES: Readonly<Record<TopicId, string>> = {
+export const ID_PREFIXES: Readonly<Record<TopicId, string>> = {
   space: 'spc',
   animals: 'ani',
   body: 'bod',

@@ -1,0 +1,59 @@
+import { createCatalogue } from '../../src/domain/fact';
+import { TOPIC_IDS } from '../../src/domain/topics';
+import {
+  checkCatalogueSize,
+  checkCitationCounts,
+  checkPublisherDiversity,
+  checkPublisherSpellings,
+  checkUniqueIds,
+} from './catalogueRules';
+import { createFact, createFacts } from './testFixtures';
+
+it('reports a repeated id', () => {
+  const facts = [createFact(), createFact({ id: 'spc-0002' }), createFact()];
+
+  expect(checkUniqueIds(facts)).toMatchObject([{ factId: 'spc-0001', field: 'id' }]);
+});
+
+it('reports the fourth fact that cites a URL', () => {
+  expect(checkCitationCounts(createFacts(4))).toMatchObject([
+    { factId: 'spc-0004', field: 'sourceUrl' },
+  ]);
+});
+
+it('reports the less frequent spelling of a publisher', () => {
+  const facts = createFacts(3, (index) => ({
+    publisher: index === 0 ? 'The US code' : 'U.S. Code',
+  }));
+
+  expect(checkPublisherSpellings(facts)).toMatchObject([
+    { factId: 'spc-0001', field: 'publisher' },
+  ]);
+});
+
+it.each([
+  [40, 25, []],
+  [39, 25, [{ message: expect.stringContaining('received 39%') }]],
+  [40, 24, [{ message: expect.stringContaining('received 24') }]],
+])(
+  'checks %d non-Wikipedia facts in 100 from %d publishers',
+  (factCount, publisherCount, expected) => {
+    const facts = createFacts(100, (index) => ({
+      publisher: index < factCount ? `Publisher ${index % publisherCount}` : 'Wikipedia',
+    }));
+
+    expect(checkPublisherDiversity(facts)).toMatchObject(expected);
+  },
+);
+
+it.each([
+  [80, 118, []],
+  [79, 120, [{ fileName: 'art.json' }]],
+  [94, 117, [{ fileName: '*.json', message: expect.stringContaining('received 1849') }]],
+])('checks %d art facts with %d in each other topic', (artCount, otherCount, expected) => {
+  const facts = TOPIC_IDS.flatMap((topicId) =>
+    createFacts(topicId === 'art' ? artCount : otherCount, () => ({ topicId })),
+  );
+
+  expect(checkCatalogueSize(createCatalogue(facts))).toMatchObject(expected);
+});

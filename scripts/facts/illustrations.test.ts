@@ -1,0 +1,50 @@
+import { INTERFACE_EMOJI, TOPIC_EMOJI } from '../../src/catalogue/interfaceEmoji';
+import { checkIllustrations, renderIllustrationIndex } from './illustrations';
+import { createFact, createFacts } from './testFixtures';
+
+it.each(['🐙', '☀️', '🧑‍🚀'])('accepts %s', (illustrationEmoji) => {
+  expect(checkIllustrations([createFact({ illustrationEmoji })])).toEqual([]);
+});
+
+it.each([
+  ['🐙🐙', 'No illustration'],
+  ['🇫🇷', 'no flag or skin tone'],
+  ['👍🏽', 'no flag or skin tone'],
+])('reports %s', (illustrationEmoji, expectedMessage) => {
+  expect(checkIllustrations([createFact({ illustrationEmoji })])).toMatchObject([
+    {
+      factId: 'spc-0001',
+      field: 'illustrationEmoji',
+      message: expect.stringContaining(expectedMessage),
+    },
+  ]);
+});
+
+it.each([
+  [450, false],
+  [451, true],
+])('applies the limit to %d illustrations', (illustrationCount, isOverLimit) => {
+  const interfaceEmoji = new Set([
+    ...Object.values(TOPIC_EMOJI),
+    ...Object.values(INTERFACE_EMOJI),
+  ]);
+  const facts = createFacts(illustrationCount - interfaceEmoji.size, (index) => ({
+    illustrationEmoji: String(index),
+  }));
+
+  const fileNames = checkIllustrations(facts).map((violation) => violation.fileName);
+
+  expect(fileNames.includes('*.json')).toBe(isOverLimit);
+});
+
+it('lists the emoji of a retired fact in the index', () => {
+  const fact = createFact({ illustrationEmoji: '☀️', retired: true });
+
+  expect(renderIllustrationIndex([fact])).toContain(
+    "'☀️': require('@lobehub/fluent-emoji-3d/assets/2600-fe0f.webp'),",
+  );
+});
+
+it.each([TOPIC_EMOJI.ocean, INTERFACE_EMOJI.bell])('lists %s without a fact', (emoji) => {
+  expect(renderIllustrationIndex([])).toContain(`'${emoji}': require(`);
+});
