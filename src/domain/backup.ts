@@ -26,6 +26,7 @@ export interface Backup {
 }
 
 export type BackupError =
+  | 'unreadable'
   | 'tooLarge'
   | 'empty'
   | 'truncated'

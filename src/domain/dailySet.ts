@@ -2,7 +2,14 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { pickDailyFactIds, type PoolState } from './dailyPick';
 import type { DailySet, DayRecord, DayRecords } from './dayRecord';
-import { type AnyFact, type Fact, type FactSources, findFacts, isRetired } from './fact';
+import {
+  type AnyFact,
+  type Fact,
+  type FactSources,
+  findFacts,
+  isRetired,
+  isUserFact,
+} from './fact';
 import { addLocalDays, getLocalDate, type LocalDate } from './localDate';
 import type { RandomGenerator } from './random';
 import { getVisibleTopicIds } from './topics';
@@ -74,4 +81,14 @@ export function filterReadAheadFacts(state: ReadingState, facts: readonly Fact[]
   const { readFactIds } = state;
   const dailyFactIds = state.days.get(state.today)?.dailySet?.factIds ?? [];
   return facts.filter((fact) => !readFactIds.has(fact.id) && !dailyFactIds.includes(fact.id));
+}
+
+export function isReadAheadFact(state: ReadingState, fact: AnyFact): boolean {
+  return !isUserFact(fact) && filterReadAheadFacts(state, [fact]).length > 0;
+}
+
+/** What a search of the whole catalogue covers: every active fact but today's unread cards. */
+export function getSearchableFacts(state: ReadingState): Fact[] {
+  const { unread } = getDailyCards(state);
+  return state.catalogue.activeFacts.filter((fact) => !unread.includes(fact));
 }

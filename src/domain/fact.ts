@@ -72,3 +72,14 @@ export function isRetired(fact: AnyFact): boolean {
 export function isQuizFact(fact: AnyFact | undefined): fact is QuizFact {
   return fact?.question !== undefined && !isRetired(fact);
 }
+
+/** What Read aloud says. The catalogue is in English, so the word before the publisher is too. */
+export function getSpokenText(fact: AnyFact): string {
+  return isUserFact(fact) ? fact.text : `${fact.text} Source: ${fact.publisher}.`;
+}
+
+/** What Copy text copies: the fact, then whatever it has of publisher, title and URL. */
+export function getTextWithSource(fact: AnyFact): string {
+  const sourceName = isUserFact(fact) ? fact.sourceTitle : `${fact.publisher}: ${fact.sourceTitle}`;
+  return [fact.text, sourceName, fact.sourceUrl].filter(Boolean).join('\n');
+}

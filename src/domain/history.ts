@@ -22,15 +22,15 @@ export function groupHistory(sources: FactSources, days: DayRecords): HistoryGro
     .filter((group) => group.facts.length > 0);
 }
 
-/** The facts that match `terms` as one flat list, with each date before its facts. */
+/** The facts that match `terms` as one flat list, in which each group precedes its matches. */
 export function searchHistory(
   groups: readonly HistoryGroup[],
   terms: readonly string[],
-): (LocalDate | AnyFact)[] {
-  const rows: (LocalDate | AnyFact)[] = [];
-  groups.forEach(({ date, facts }) => {
-    const matches = searchFacts(facts, terms);
-    if (matches.length > 0) rows.push(date, ...matches);
+): (HistoryGroup | AnyFact)[] {
+  const rows: (HistoryGroup | AnyFact)[] = [];
+  groups.forEach((group) => {
+    const matches = searchFacts(group.facts, terms);
+    if (matches.length > 0) rows.push(group, ...matches);
   });
   return rows;
 }

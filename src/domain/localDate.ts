@@ -30,6 +30,11 @@ function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' }) as LocalDate;
 }
 
+/** The hours and minutes of `date` in the JavaScript runtime's time zone. */
+export function toLocalTime(date: Date): LocalTime {
+  return formatISO(date, { representation: 'time' }).slice(0, 'HH:mm'.length);
+}
+
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
   return toLocalDate(toZonedTime(instant, timeZone));
 }
@@ -50,4 +55,8 @@ export function getEpochDay(date: LocalDate): number {
 /** 0 for Sunday to 6 for Saturday. */
 export function getWeekdayIndex(date: LocalDate): number {
   return toNoon(date).getDay();
+}
+
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return toNoon(first).getFullYear() === toNoon(second).getFullYear();
 }

@@ -1,11 +1,12 @@
 import type { ReadingState } from './dailySet';
-import { type DayRecords, isDayCompleted } from './dayRecord';
-import { type Catalogue, findFact, isQuizFact } from './fact';
+import { collectReadFactIds, type DayRecords, isDayCompleted } from './dayRecord';
+import { type Catalogue, findFact, findFacts, isQuizFact } from './fact';
 import { addLocalDays, getWeekdayIndex, type LocalDate } from './localDate';
 import type { ReviewState } from './quizSelection';
 import { isAnswered, isAnsweredCorrectly } from './quizSession';
 import { MASTERED_BOX } from './review';
 import type { TopicId } from './topics';
+import type { UserData } from './userData';
 
 const DAYS_PER_WEEK = 7;
 const HEATMAP_WEEK_COUNT = 16;
@@ -15,6 +16,13 @@ export interface ProgressTotals {
   /** 0 to 1; null before the first answer. */
   readonly quizAccuracy: number | null;
   readonly masteredCount: number;
+}
+
+interface UserDataSummary {
+  readonly completedDayCount: number;
+  readonly readCount: number;
+  readonly savedCount: number;
+  readonly userFactCount: number;
 }
 
 export interface TopicProgress {
@@ -39,9 +47,22 @@ export function computeProgressTotals(state: ReadingState & ReviewState): Progre
     (item) => item.box >= MASTERED_BOX && isQuizFact(findFact(state, item.factId)),
   );
   return {
-    readCount: [...state.readFactIds].filter((factId) => findFact(state, factId)).length,
+    readCount: findFacts(state, [...state.readFactIds]).length,
     quizAccuracy: computeQuizAccuracy(state.days),
     masteredCount: masteredItems.length,
+  };
+}
+
+export function summarizeUserData(
+  { days, saved, userFacts }: Pick<UserData, 'days' | 'saved' | 'userFacts'>,
+  catalogue: Catalogue,
+): UserDataSummary {
+  const sources = { catalogue, userFacts };
+  return {
+    completedDayCount: [...days.values()].filter((day) => day.dailySet?.completed).length,
+    readCount: findFacts(sources, [...collectReadFactIds(days)]).length,
+    savedCount: findFacts(sources, [...saved.keys()]).length,
+    userFactCount: userFacts.size,
   };
 }
 

@@ -8,6 +8,7 @@ import {
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
 import type { LocalDate } from './localDate';
+import { type ReviewState, selectQuizFactIds } from './quizSelection';
 import { type RandomGenerator, sampleValues } from './random';
 
 export interface QuizQuestion extends QuizItem {
@@ -51,6 +52,14 @@ export function isAnsweredCorrectly(item: QuizItem): boolean {
 export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | undefined {
   const session = state.days.get(state.today)?.quizSessions.at(-1) ?? [];
   return getQuizQuestions(state, session).every(isAnswered) ? undefined : session;
+}
+
+/** The unfinished session, or else a new one, which is empty if no item is eligible. */
+export function getNextSession(
+  state: QuizSessionState & ReviewState,
+  random: RandomGenerator,
+): QuizItem[] {
+  return findUnfinishedSession(state) ?? createQuizItems(selectQuizFactIds(state), random);
 }
 
 /** Sets `selectedChoice` on the item for `factId`. The first answer stands. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { compareStrings } from './collections';
 import { type AnyFact, type FactSources, findFacts } from './fact';
 import { timestampSchema } from './localDate';
 
@@ -15,7 +16,13 @@ interface SavesState extends FactSources {
 
 /** Most recently saved first. */
 export function getSavedFacts(state: SavesState): AnyFact[] {
-  return findFacts(state, [...state.saved.keys()]).reverse();
+  const records = [...state.saved.values()].sort((first, second) =>
+    compareStrings(first.savedAt, second.savedAt),
+  );
+  return findFacts(
+    state,
+    records.map((record) => record.factId),
+  ).reverse();
 }
 
 /** A save with an unknown fact id does not count, because the user cannot see or remove it. */

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { HostInstance } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 
 import type { Entitlement } from '../domain/entitlement';
 import type { LocalTime } from '../domain/localDate';
@@ -19,7 +19,7 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
+  removeItem(key: string): Promise<void>;
 }
 
 export type PurchaseResult =
@@ -71,7 +71,7 @@ export interface Speech {
 
 export interface Sharing {
   /** Captures `view` at `SHARE_IMAGE_SIZE` and opens the share sheet. */
-  shareImage(view: HostInstance): Promise<void>;
+  shareImage(view: View): Promise<void>;
 }
 
 export interface MailMessage {
@@ -95,6 +95,8 @@ export interface PickedFile {
 
 export interface Files {
   shareJsonFile(fileName: string, text: string): Promise<void>;
+  /** Deletes the copies that sharing and picking leave in the app's cache. */
+  deleteCachedFiles(): void;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

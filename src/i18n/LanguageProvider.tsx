@@ -1,0 +1,38 @@
+import { createContext, type ReactNode, use, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import type { Locale } from '../domain/settings';
+import { createI18n } from './createI18n';
+import { createFormatters, type Formatters } from './formatters';
+import { type Language, LANGUAGES } from './languages';
+
+const LanguageContext = createContext<(Language & Formatters) | null>(null);
+
+interface LanguageProviderProps {
+  readonly locale: Locale;
+  readonly uses24HourClock: boolean;
+  readonly children: ReactNode;
+}
+
+export function LanguageProvider({
+  locale,
+  uses24HourClock,
+  children,
+}: LanguageProviderProps): ReactNode {
+  const i18n = useMemo(() => createI18n(locale), [locale]);
+  const language = useMemo(
+    () => ({ ...LANGUAGES[locale], ...createFormatters(LANGUAGES[locale].tag, uses24HourClock) }),
+    [locale, uses24HourClock],
+  );
+  return (
+    <I18nextProvider i18n={i18n}>
+      <LanguageContext value={language}>{children}</LanguageContext>
+    </I18nextProvider>
+  );
+}
+
+export function useLanguage(): Language & Formatters {
+  const language = use(LanguageContext);
+  if (!language) throw new Error('useLanguage requires a LanguageProvider');
+  return language;
+}

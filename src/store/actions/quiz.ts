@@ -1,0 +1,28 @@
+import { withEntry } from '../../domain/collections';
+import { type Choice, CORRECT_CHOICE, getDayRecord, type QuizItem } from '../../domain/dayRecord';
+import { createEligibilityTest } from '../../domain/quizSelection';
+import { findUnfinishedSession, recordAnswer } from '../../domain/quizSession';
+import { gradeReviewItem } from '../../domain/review';
+import type { AppStore } from '../appStore';
+import { commitDay } from './day';
+
+/** Stores `session` from `getNextSession`, unless it is empty or is already stored. */
+export function startQuiz(store: AppStore, session: QuizItem[]): void {
+  const state = store.getState();
+  if (session.length === 0 || findUnfinishedSession(state)) return;
+  const day = getDayRecord(state.days, state.today);
+  commitDay(store, { ...day, quizSessions: [...day.quizSessions, session] });
+}
+
+/** Stores the answer and reschedules the fact. A second answer on the same day has no effect. */
+export function answerQuizItem(store: AppStore, item: QuizItem, choice: Choice): void {
+  const state = store.getState();
+  const reviewItem = state.reviewItems.get(item.factId);
+  const isEligible = createEligibilityTest(state);
+  if (!reviewItem || !isEligible(reviewItem)) return;
+
+  const gradedItem = gradeReviewItem(reviewItem, choice === CORRECT_CHOICE, state.today);
+  commitDay(store, recordAnswer(getDayRecord(state.days, state.today), item, choice), {
+    reviewItems: withEntry(state.reviewItems, item.factId, gradedItem),
+  });
+}
