@@ -1,0 +1,24 @@
+import { getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import type { Network } from '../types';
+
+/** iOS can take 5 s to answer, which is too long after a tap. */
+export const NETWORK_TIMEOUT_MS = 800;
+
+const UNKNOWN_STATE: NetworkState = {};
+
+function getNetworkState(): Promise<NetworkState> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(UNKNOWN_STATE), NETWORK_TIMEOUT_MS);
+    void getNetworkStateAsync()
+      .then(resolve, () => resolve(UNKNOWN_STATE))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const deviceNetwork: Network = {
+  async isOnline() {
+    const { isConnected, isInternetReachable } = await getNetworkState();
+    return isConnected !== false && isInternetReachable !== false;
+  },
+};
