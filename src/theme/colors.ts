@@ -3,6 +3,7 @@ const SHARED_COLORS = {
   onPro: '#2B1D00',
   /** Text and shapes on a topic's gradient. */
   onGradient: '#FFFFFF',
+  onGradientSecondary: '#DDE3EE',
   gradientHighlight: '#FFFFFF1F',
   gradientShade: '#00000047',
   switchThumb: '#FFFFFF',
@@ -27,8 +28,12 @@ export const PAPER_COLORS = {
   error: '#C22323',
   errorTint: '#FBE9E9',
   proText: '#7D5A00',
+  proBorder: '#E3B23C',
   proTint: '#FFF6DC',
   switchTrack: '#7C93AD',
+  toast: '#0A1628',
+  onToast: '#FFFFFF',
+  toastAction: '#22C3EE',
 };
 
 export type Colors = Readonly<typeof PAPER_COLORS>;
@@ -51,6 +56,23 @@ export const INK_COLORS: Colors = {
   error: '#FF7A85',
   errorTint: '#38293F',
   proText: '#FFC533',
+  proBorder: '#8A6D1F',
   proTint: '#262D37',
   switchTrack: '#587294',
+  toast: '#E8F0FA',
+  onToast: '#0A1628',
+  toastAction: '#006C99',
 };
+
+/** The squares behind the white icons of settings rows, in both themes. */
+export const BADGE_COLORS = {
+  indigo: '#4B3BC4',
+  orange: '#B8480F',
+  gold: '#866A08',
+  magenta: '#A52C96',
+  blue: '#2F5FD0',
+  teal: '#0E7A78',
+  slate: '#3E6389',
+  green: '#0B7F58',
+  red: '#BC2F2F',
+} as const;

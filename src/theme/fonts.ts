@@ -1,11 +1,9 @@
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
-import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
+import { FONT_FAMILIES } from './typography';
 
-export const FONT_SOURCES = {
-  Montserrat_500Medium,
-  Montserrat_600SemiBold,
-  Montserrat_700Bold,
-  Montserrat_800ExtraBold,
+/** Latin subsets of Montserrat, written by `npm run assets:fonts`. */
+export const FONT_SOURCES: Readonly<Record<string, number>> = {
+  [FONT_FAMILIES[500]]: require('../../assets/fonts/Montserrat_500Medium.ttf'),
+  [FONT_FAMILIES[600]]: require('../../assets/fonts/Montserrat_600SemiBold.ttf'),
+  [FONT_FAMILIES[700]]: require('../../assets/fonts/Montserrat_700Bold.ttf'),
+  [FONT_FAMILIES[800]]: require('../../assets/fonts/Montserrat_800ExtraBold.ttf'),
 };

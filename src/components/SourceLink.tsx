@@ -1,0 +1,80 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type AnyFact, isUserFact } from '../domain/fact';
+import { getDisplayUrl } from '../domain/sourceUrl';
+import { useLanguage } from '../i18n/LanguageProvider';
+import { useTheme } from '../theme/ThemeContext';
+import { RADII, SPACING } from '../theme/tokens';
+import { FactText } from './FactText';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function getPublisherName(fact: AnyFact, t: TFunction): string {
+  return isUserFact(fact) ? t('fact.userPublisher') : fact.publisher;
+}
+
+interface SourceLinkProps {
+  readonly fact: AnyFact;
+  readonly onOpen: (url: string) => void;
+}
+
+/** A card's publisher, page title and checked date. It is a link if the fact has a URL. */
+export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate } = useLanguage();
+  const { sourceUrl } = fact;
+  const publisher = getPublisherName(fact, t);
+  const title = fact.sourceTitle ?? (sourceUrl && getDisplayUrl(sourceUrl));
+  const checkedLabel = isUserFact(fact)
+    ? undefined
+    : t('fact.checked', { date: formatDate(fact.checkedAt, 'medium') });
+  const panelStyle = [layout.row, styles.panel, { backgroundColor: colors.gradientHighlight }];
+
+  const details = (
+    <View style={styles.details}>
+      <FactText text={publisher} variant="strong" color="onGradient" style={styles.line} />
+      <View style={styles.captions}>
+        {title !== undefined && (
+          <FactText
+            text={title}
+            variant="footnote"
+            color="onGradient"
+            numberOfLines={1}
+            style={styles.line}
+          />
+        )}
+        {checkedLabel !== undefined && (
+          <Text variant="footnote" color="onGradientSecondary" style={styles.line}>
+            {checkedLabel}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+
+  if (sourceUrl === undefined) return <View style={panelStyle}>{details}</View>;
+  return (
+    <Touchable
+      role="link"
+      label={[t('fact.sourceLabel', { publisher }), title, checkedLabel].filter(Boolean).join('. ')}
+      onPress={() => onOpen(sourceUrl)}
+      style={panelStyle}
+    >
+      {details}
+      <Icon name="arrowOut" color="onGradient" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: RADII.thumbnail, paddingHorizontal: 14, paddingVertical: 10 },
+  details: { flex: 1, alignItems: 'flex-start' },
+  captions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  line: { maxWidth: '100%' },
+});

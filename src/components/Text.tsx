@@ -1,0 +1,51 @@
+import { createContext, type ReactNode, type Ref, use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { TextDirection } from '../domain/text';
+import { useLanguage } from '../i18n/LanguageProvider';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+import { getFontStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+
+/** False inside an image, whose text must not follow the system's text size. */
+export const FontScalingContext = createContext(true);
+
+export interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly isCentered?: boolean;
+  /** For text that is not in the interface language. */
+  readonly contentDirection?: TextDirection;
+  readonly ref?: Ref<NativeText>;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  contentDirection,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const isLatinScript = contentDirection ? contentDirection === 'ltr' : language.isLatinScript;
+  return (
+    <NativeText
+      allowFontScaling={use(FontScalingContext)}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      accessibilityLanguage={language.tag}
+      style={[
+        getFontStyle(variant, isLatinScript),
+        {
+          color: colors[color],
+          // React Native treats `left` as the start edge, and iOS needs it stated.
+          textAlign: isCentered ? 'center' : 'left',
+          writingDirection: contentDirection ?? language.direction,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
