@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Toast, useToast } from '../components/overlay/ToastProvider';
+import { useServices } from '../services/ServicesContext';
+
+/** Returns a function that copies `text` and then shows `confirmation`, or the failure. */
+export function useCopyText(): (text: string, confirmation?: Toast) => Promise<void> {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const showToast = useToast();
+
+  return async function copyText(text, confirmation = { message: t('common.copied') }) {
+    try {
+      await clipboard.copyText(text);
+      showToast(confirmation);
+    } catch {
+      showToast({ message: t('common.copyFailed') });
+    }
+  };
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/overlay/ToastProvider';
+import { useServices } from '../services/ServicesContext';
+
+interface SystemSettingsLinks {
+  readonly openAppSettings: () => void;
+  readonly openSubscriptionSettings: () => void;
+}
+
+export function useSystemSettings(): SystemSettingsLinks {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const showToast = useToast();
+  const showFailure = (): void => showToast({ message: t('common.openFailed') });
+  return {
+    openAppSettings: () => void system.openAppSettings().catch(showFailure),
+    openSubscriptionSettings: () => void system.openSubscriptionSettings().catch(showFailure),
+  };
+}
