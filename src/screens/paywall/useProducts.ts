@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+import type { Product } from '../../domain/products';
+import { useServices } from '../../services/ServicesContext';
+
+interface ProductsQuery {
+  readonly isLoading: boolean;
+  /** Empty while loading, and if the store is unavailable. */
+  readonly products: readonly Product[];
+  readonly reloadProducts: () => void;
+}
+
+export function useProducts(): ProductsQuery {
+  const { billing } = useServices();
+  const [products, setProducts] = useState<readonly Product[] | null>(null);
+  const isLoading = products === null;
+
+  useEffect(() => {
+    if (isLoading) billing.getProducts().then(setProducts, () => setProducts([]));
+  }, [billing, isLoading]);
+
+  return { isLoading, products: products ?? [], reloadProducts: () => setProducts(null) };
+}
