@@ -1,0 +1,41 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { dependencies } from '../../package.json';
+
+const OUTPUT_PATH = 'assets/licences.json';
+const LICENCE_FILE_NAMES = ['LICENSE_FONT', 'LICENSE', 'LICENSE.md', 'LICENSE.txt'];
+/** A development dependency whose fonts ship in the app. */
+const FONT_PACKAGE = '@expo-google-fonts/montserrat';
+
+interface Licence {
+  readonly name: string;
+  readonly identifier: string;
+  readonly text: string;
+}
+
+/** Joins hard-wrapped lines, so that paragraphs reflow on a phone. */
+function unwrapParagraphs(text: string): string {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
+function readLicence(name: string): Licence {
+  const directory = path.join('node_modules', name);
+  const { license, homepage } = JSON.parse(
+    readFileSync(path.join(directory, 'package.json'), 'utf8'),
+  );
+  const licencePath = LICENCE_FILE_NAMES.map((fileName) => path.join(directory, fileName)).find(
+    existsSync,
+  );
+  const text = licencePath
+    ? unwrapParagraphs(readFileSync(licencePath, 'utf8'))
+    : `Published under the ${license} licence at ${homepage}`;
+  return { name, identifier: license, text };
+}
+
+const packageNames = [...Object.keys(dependencies), FONT_PACKAGE].sort();
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(packageNames.map(readLicence), null, 2)}\n`);
