@@ -1,0 +1,1 @@
+export { FactDetailScreen as default } from '../../src/screens/fact/FactDetailScreen';

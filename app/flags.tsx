@@ -1,0 +1,1 @@
+export { FlagQueueScreen as default } from '../src/screens/flags/FlagQueueScreen';

@@ -1,0 +1,1 @@
+export { DailyQuizScreen as default } from '../src/screens/quiz/DailyQuizScreen';

@@ -1,0 +1,1 @@
+export { PracticeQuizScreen as default } from '../../../src/screens/quiz/PracticeQuizScreen';

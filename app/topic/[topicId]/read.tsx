@@ -1,0 +1,1 @@
+export { TopicReaderScreen as default } from '../../../src/screens/explore/TopicReaderScreen';

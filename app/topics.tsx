@@ -1,0 +1,1 @@
+export { TopicSettingsScreen as default } from '../src/screens/settings/TopicSettingsScreen';
