@@ -1,0 +1,13 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+  extra: { flagEmail: 'flags@example.com' },
+};
