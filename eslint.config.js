@@ -42,7 +42,7 @@ const barrelImports = ['lucide-react-native', 'date-fns', 'date-fns-tz'].map((na
 }));
 
 module.exports = [
-  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'screenshots/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'screenshots/**', 'test-results/'] },
   ...expoConfig,
   {
     plugins: { 'simple-import-sort': importSort },
@@ -82,9 +82,17 @@ module.exports = [
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[hH]int', 'title', 'message', 'caption', 'placeholder'],
+            include: [
+              '.*[lL]abel',
+              'hint',
+              'accessibilityHint',
+              'title',
+              'message',
+              'caption',
+              'placeholder',
+            ],
           },
-          callees: { exclude: ['t', 'formatDate', 'formatInstant'] },
+          callees: { exclude: ['t', 'formatDate', 'getFieldProps'] },
         },
       ],
     },
