@@ -47,6 +47,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[fill] },
+        variant === 'secondary' && { borderWidth: 1, borderColor: colors.primaryBorder },
         isDisabled && styles.disabled,
         style,
       ]}

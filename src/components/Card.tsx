@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
@@ -19,7 +19,9 @@ export function useSurfaceStyle(): Pick<
 }
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
-  return (
-    <View style={[useSurfaceStyle(), { padding: SPACING.lg, gap: SPACING.md }, style]} {...props} />
-  );
+  return <View style={[useSurfaceStyle(), styles.card, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, gap: SPACING.md },
+});

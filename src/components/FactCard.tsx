@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getFactEmoji } from '../catalogue/getFactEmoji';
 import { type AnyFact, isRetired } from '../domain/fact';
 import { SPACING } from '../theme/tokens';
+import { getFactVariant } from '../theme/typography';
 import { Chip } from './Chip';
 import { FactText } from './FactText';
 import { FlexibleIllustration } from './FlexibleIllustration';
@@ -55,7 +56,7 @@ export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCard
         <FactText
           ref={textRef}
           text={fact.text}
-          variant={isCompact ? 'compactFact' : 'fact'}
+          variant={isCompact ? 'compactFact' : getFactVariant(fact.text)}
           color="onGradient"
         />
         <SourceLink fact={fact} onOpen={onOpenSource} />

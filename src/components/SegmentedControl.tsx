@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.border }]}>
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.segmentTrack }]}>
       {values.map((value) => {
         const isSelected = value === selectedValue;
         return (
@@ -35,7 +35,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             <View
-              style={[layout.center, styles.pill, isSelected && { backgroundColor: colors.card }]}
+              style={[
+                layout.center,
+                styles.pill,
+                isSelected && { backgroundColor: colors.selectedSegment },
+              ]}
             >
               <Text variant="row" color={isSelected ? 'text' : 'secondaryText'} isCentered>
                 {getLabel(value)}

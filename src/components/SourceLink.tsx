@@ -10,7 +10,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { FactText } from './FactText';
 import { Icon } from './Icon';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,6 +28,7 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useLanguage();
+  const hasLargeText = useHasLargeText();
   const { sourceUrl } = fact;
   const publisher = getPublisherName(fact, t);
   const title = fact.sourceTitle ?? (sourceUrl && getDisplayUrl(sourceUrl));
@@ -39,19 +40,19 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
   const details = (
     <View style={styles.details}>
       <FactText text={publisher} variant="strong" color="onGradient" style={styles.line} />
-      <View style={styles.captions}>
+      <View style={[styles.line, !hasLargeText && styles.captionRow]}>
         {title !== undefined && (
           <FactText
             text={title}
             variant="footnote"
-            color="onGradient"
+            color="onGradientSecondary"
             numberOfLines={1}
-            style={styles.line}
+            style={layout.shrink}
           />
         )}
         {checkedLabel !== undefined && (
-          <Text variant="footnote" color="onGradientSecondary" style={styles.line}>
-            {checkedLabel}
+          <Text variant="footnote" color="onGradientSecondary">
+            {hasLargeText ? checkedLabel : `· ${checkedLabel}`}
           </Text>
         )}
       </View>
@@ -75,6 +76,6 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
 const styles = StyleSheet.create({
   panel: { borderRadius: RADII.thumbnail, paddingHorizontal: 14, paddingVertical: 10 },
   details: { flex: 1, alignItems: 'flex-start' },
-  captions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   line: { maxWidth: '100%' },
 });

@@ -41,6 +41,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 
@@ -90,6 +91,7 @@ export const ICONS = {
   target: Target,
   thumbsDown: ThumbsDown,
   trash: Trash2,
+  undo: Undo2,
 } as const;
 
 export type IconName = keyof typeof ICONS;
@@ -101,4 +103,5 @@ export const DIRECTIONAL_ICONS: readonly IconName[] = [
   'chevronEnd',
   'chevronStart',
   'speaker',
+  'undo',
 ];

@@ -19,7 +19,8 @@ const TYPE_STYLES = {
   title: { fontSize: 30, lineHeight: 36, weight: 800, letterSpacing: -0.6 },
   headline: { fontSize: 25, lineHeight: 32, weight: 800, letterSpacing: -0.4 },
   fact: { fontSize: 21, lineHeight: 29, weight: 700, letterSpacing: -0.2 },
-  compactFact: { fontSize: 17, lineHeight: 23, weight: 700, letterSpacing: -0.2 },
+  longFact: { fontSize: 19, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
+  compactFact: { fontSize: 16, lineHeight: 22, weight: 700, letterSpacing: -0.2 },
   heading: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
   button: { fontSize: 16, lineHeight: 21, weight: 700 },
   strong: { fontSize: 15, lineHeight: 20, weight: 700 },
@@ -36,6 +37,8 @@ const TYPE_STYLES = {
 
 /** Arabic and Devanagari marks are clipped at Montserrat's line heights. */
 const SYSTEM_FONT_MIN_LINE_HEIGHT = 1.45;
+
+const LONG_FACT_LENGTH = 130;
 
 export type TextVariant = keyof typeof TYPE_STYLES;
 
@@ -54,4 +57,9 @@ export function getFontStyle(variant: TextVariant, isLatinScript: boolean): Font
     return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, letterSpacing };
   const minLineHeight = Math.round(fontSize * SYSTEM_FONT_MIN_LINE_HEIGHT);
   return { fontWeight: weight, fontSize, lineHeight: Math.max(lineHeight, minLineHeight) };
+}
+
+/** A long fact is set smaller, which leaves room for its illustration. */
+export function getFactVariant(text: string): TextVariant {
+  return text.length > LONG_FACT_LENGTH ? 'longFact' : 'fact';
 }

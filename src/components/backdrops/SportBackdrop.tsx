@@ -3,19 +3,12 @@ import { G, Path } from 'react-native-svg';
 
 import { ACCENT_COLORS, HIGHLIGHT_COLOR, SHADE_COLOR } from './colors';
 import { getPolarPoint, type Point } from './geometry';
-import {
-  createCirclePath,
-  createPolylinePath,
-  createRectPath,
-  mergePaths,
-  repeatPath,
-} from './paths';
+import { createCirclePath, createPolylinePath, repeatPath } from './paths';
 
 const LANE_COUNT = 4;
 const LANE_WIDTH = 11;
 const INNER_RADIUS = 70;
 const BEND_CENTER: Point = [220, 170];
-const FINISH_SQUARE_SIZE = LANE_WIDTH / 2;
 
 /** `laneOffset` counts lanes from the inner edge: 0.5 is the middle of the first lane. */
 function getLaneRadius(laneOffset: number): number {
@@ -38,20 +31,6 @@ const START_LINES_PATH = repeatPath(LANE_COUNT, (laneIndex) => {
   const angle = 66 - laneIndex * 14;
   return createPolylinePath([getBendPoint(laneIndex, angle), getBendPoint(laneIndex + 1, angle)]);
 });
-const FINISH_LINE_PATH = repeatPath(2 * LANE_COUNT, (rowIndex) => {
-  const y = BEND_CENTER[1] + INNER_RADIUS + rowIndex * FINISH_SQUARE_SIZE;
-  const columnIndexes = rowIndex % 2 === 0 ? [0, 2] : [1];
-  return mergePaths(
-    (columnIndex: number) =>
-      createRectPath([
-        44 + columnIndex * FINISH_SQUARE_SIZE,
-        y,
-        FINISH_SQUARE_SIZE,
-        FINISH_SQUARE_SIZE,
-      ]),
-    columnIndexes,
-  );
-});
 const YELLOW_RUNNER_PATH = createCirclePath([...getBendPoint(2.5, -52), 4.5]);
 const CYAN_RUNNER_PATH = createCirclePath([...getBendPoint(3.5, -14), 4.5]);
 
@@ -66,7 +45,6 @@ export function SportBackdrop(): ReactNode {
       />
       <Path d={LANE_LINES_PATH} stroke={HIGHLIGHT_COLOR} strokeOpacity={0.15} strokeWidth={1.3} />
       <Path d={START_LINES_PATH} stroke={HIGHLIGHT_COLOR} strokeOpacity={0.3} strokeWidth={2} />
-      <Path d={FINISH_LINE_PATH} fill={HIGHLIGHT_COLOR} fillOpacity={0.18} />
       <Path d={YELLOW_RUNNER_PATH} fill={ACCENT_COLORS.yellow} />
       <Path d={CYAN_RUNNER_PATH} fill={ACCENT_COLORS.cyan} />
     </G>

@@ -92,7 +92,11 @@ export function OverlayLayer({
           onAccessibilityEscape={onDismiss}
           style={[
             styles[placement],
-            { backgroundColor: colors.card, marginTop: insets.top + SPACING.lg },
+            {
+              backgroundColor: colors.card,
+              borderColor: colors.border,
+              marginTop: insets.top + SPACING.lg,
+            },
             isSheet
               ? { paddingBottom: insets.bottom }
               : { marginBottom: insets.bottom + SPACING.lg },
@@ -117,5 +121,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  dialog: { flexShrink: 1, width: '88%', maxWidth: SIZES.maxDialogWidth, borderRadius: RADII.card },
+  dialog: {
+    flexShrink: 1,
+    width: '88%',
+    borderWidth: 1,
+    maxWidth: SIZES.maxDialogWidth,
+    borderRadius: RADII.card,
+  },
 });

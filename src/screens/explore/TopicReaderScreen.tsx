@@ -68,7 +68,7 @@ function TopicReader({ topicId }: { readonly topicId: TopicId }): ReactNode {
         onBack={goBack}
         action={
           showPreviousCard && (
-            <IconButton icon="chevronStart" label={t('fact.previous')} onPress={showPreviousCard} />
+            <IconButton icon="undo" label={t('fact.previous')} onPress={showPreviousCard} />
           )
         }
       />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TOPIC_EMOJI } from '../../catalogue/interfaceEmoji';
 import { Button } from '../../components/Button';
 import { Illustration } from '../../components/Illustration';
-import { useIsCompact } from '../../components/layout';
+import { layout, useIsCompact } from '../../components/layout';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen, ScreenFooter } from '../../components/Screen';
@@ -31,7 +31,7 @@ function TopicOverview({ topicId }: { readonly topicId: TopicId }): ReactNode {
     readFacts.length > 0 ? [{ heading: t('explore.readFacts') }, ...readFacts] : [];
 
   const banner = (
-    <TopicSurface topicId={topicId} style={styles.banner}>
+    <TopicSurface topicId={topicId} style={[layout.center, layout.grow, styles.banner]}>
       <Illustration emoji={TOPIC_EMOJI[topicId]} size={isCompact ? 72 : 128} />
       <Text variant="heading" color="onGradient" isCentered>
         {t('explore.readCount', { value: readFacts.length, total: facts.length })}
@@ -79,6 +79,6 @@ export function TopicScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xxl },
+  banner: { gap: SPACING.md, padding: SPACING.xxl },
   emptyMessage: { padding: SPACING.lg },
 });

@@ -15,11 +15,12 @@ import { type AnyFact, isUserFact } from '../../domain/fact';
 import { getDisplayUrl } from '../../domain/sourceUrl';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { SPACING } from '../../theme/tokens';
+import { getFactVariant } from '../../theme/typography';
 
 /** In points, before scaling to `SHARE_IMAGE_SIZE`. */
 export const SHARE_LAYOUT_WIDTH = 400;
 export const SHARE_ASPECT_RATIO = SHARE_IMAGE_SIZE.width / SHARE_IMAGE_SIZE.height;
-const LONG_TEXT_LENGTH = 190;
+
 const MAX_LINE_COUNT = 10;
 
 interface ShareImageProps {
@@ -48,7 +49,7 @@ export function ShareImage({ fact, onReady }: ShareImageProps): ReactNode {
         <FlexibleIllustration emoji={getFactEmoji(fact)} onDisplay={onReady} />
         <FactText
           text={fact.text.replace(/\s*\n\s*/g, ' ')}
-          variant={fact.text.length > LONG_TEXT_LENGTH ? 'compactFact' : 'fact'}
+          variant={getFactVariant(fact.text)}
           color="onGradient"
           numberOfLines={MAX_LINE_COUNT}
           adjustsFontSizeToFit

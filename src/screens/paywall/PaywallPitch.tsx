@@ -46,6 +46,6 @@ export function ProFeatures(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 0.5, justifyContent: 'center', gap: 2 },
+  pitch: { gap: 2 },
   name: { marginTop: -SPACING.md },
 });

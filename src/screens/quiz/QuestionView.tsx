@@ -4,10 +4,10 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { FactText } from '../../components/FactText';
-import { Gradient } from '../../components/Gradient';
 import { useIsCompact } from '../../components/layout';
 import { ScreenBody } from '../../components/Screen';
 import { TapGuard } from '../../components/TapGuard';
+import { TopicSurface } from '../../components/TopicSurface';
 import { useScreenReaderFocus } from '../../components/useScreenReaderFocus';
 import { type Choice, CORRECT_CHOICE } from '../../domain/dayRecord';
 import {
@@ -16,8 +16,7 @@ import {
   isAnsweredCorrectly,
   type QuizQuestion,
 } from '../../domain/quizSession';
-import { TOPIC_GRADIENTS } from '../../theme/gradients';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { type AnswerResult, QuizChoice } from './QuizChoice';
 import { QuizFeedback } from './QuizFeedback';
 
@@ -45,18 +44,18 @@ export function QuestionView({
   const questionRef = useScreenReaderFocus(fact.id);
   return (
     <ScreenBody ref={scrollRef}>
-      <Gradient colors={TOPIC_GRADIENTS[fact.topicId]} style={styles.card}>
+      <TopicSurface topicId={fact.topicId} style={styles.card}>
         <Chip label={t(`topics.${fact.topicId}`)} />
         <FactText
           ref={questionRef}
           role="heading"
           text={fact.question}
-          variant={isCompact || isAnswered(question) ? 'compactFact' : 'fact'}
+          variant={isCompact ? 'compactFact' : 'longFact'}
           color="onGradient"
           isCentered
           style={styles.question}
         />
-      </Gradient>
+      </TopicSurface>
       <TapGuard style={styles.choices}>
         {question.choiceOrder.map((choice, index) => (
           <QuizChoice
@@ -70,15 +69,17 @@ export function QuestionView({
           />
         ))}
       </TapGuard>
-      {isAnswered(question) && (
-        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
-          <QuizFeedback
-            fact={fact}
-            isCorrect={isAnsweredCorrectly(question)}
-            wrongAnswerMessage={wrongAnswerMessage}
-          />
-        </View>
-      )}
+      <View style={!isCompact && styles.feedbackArea}>
+        {isAnswered(question) && (
+          <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+            <QuizFeedback
+              fact={fact}
+              isCorrect={isAnsweredCorrectly(question)}
+              wrongAnswerMessage={wrongAnswerMessage}
+            />
+          </View>
+        )}
+      </View>
     </ScreenBody>
   );
 }
@@ -89,9 +90,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.xl,
-    borderRadius: RADII.card,
+    padding: SPACING.lg,
   },
   question: { alignSelf: 'stretch' },
   choices: { gap: SPACING.sm },
+  // Reserved, so that the choices do not move when the feedback appears.
+  feedbackArea: { minHeight: 164 },
 });

@@ -76,11 +76,13 @@ export function QuizRunner({
         wrongAnswerMessage={wrongAnswerMessage}
         onSelect={(choice) => answerQuestion(question, choice)}
       />
-      {isAnswered(question) && (
-        <ScreenFooter>
-          <Button label={t('common.continue')} onPress={() => setIndex(index + 1)} />
-        </ScreenFooter>
-      )}
+      <ScreenFooter>
+        <Button
+          isDisabled={!isAnswered(question)}
+          label={t('common.continue')}
+          onPress={() => setIndex(index + 1)}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -25,8 +25,7 @@ export function SubscriptionBanner(): ReactNode {
   return (
     <ProBanner
       label={PRODUCT_NAME}
-      value={t('subscription.manageShort')}
-      caption={status}
+      caption={`${status}\n${t('subscription.manage')}`}
       onPress={openSubscriptionSettings}
     />
   );

@@ -26,7 +26,7 @@ function ThemePreview({
   readonly isSelected: boolean;
 }): ReactNode {
   const activeColors = useTheme().colors;
-  const height = useIsCompact() ? 160 : 248;
+  const height = useIsCompact() ? 176 : 312;
   const borderColor = isSelected ? activeColors.primary : activeColors.border;
   return (
     <View style={[styles.preview, { height, borderColor, backgroundColor: colors.background }]}>

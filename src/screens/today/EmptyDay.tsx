@@ -20,9 +20,7 @@ export function EmptyDay(): ReactNode {
   const hiddenTopicNames = getHiddenTopicIdsWithUnreadFacts(pool).map((topicId) =>
     t(`topics.${topicId}`),
   );
-  const topicsButton = (
-    <Button label={t('today.chooseTopics')} onPress={() => router.navigate('/topics')} />
-  );
+  const openTopics = (): void => router.navigate('/topics');
 
   return (
     <>
@@ -33,7 +31,7 @@ export function EmptyDay(): ReactNode {
             title={t('today.allHiddenTitle')}
             message={t('today.allHiddenMessage')}
           >
-            {topicsButton}
+            <Button label={t('today.chooseTopics')} onPress={openTopics} />
           </EmptyState>
         ) : (
           <EmptyState
@@ -44,7 +42,7 @@ export function EmptyDay(): ReactNode {
           >
             {hiddenTopicNames.length > 0 ? (
               <>
-                {topicsButton}
+                <Button variant="secondary" label={t('today.chooseTopics')} onPress={openTopics} />
                 <Text variant="caption" color="secondaryText" isCentered>
                   {t('today.hiddenTopics', {
                     topics: hiddenTopicNames.join(t('common.listSeparator')),
