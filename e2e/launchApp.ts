@@ -1,3 +1,4 @@
+import { DURATIONS_MS } from '../src/theme/tokens';
 import { createUserData } from '../test/factories';
 import { createStorageEntries } from '../test/storageEntries';
 
@@ -23,8 +24,10 @@ export async function launchApp(
   await page.getByTestId('app-frame').waitFor();
 }
 
-export function clickControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true }).click();
+/** Waits after the click, so that a following click does not count as a double tap. */
+export async function clickControl(page, name, role = 'button') {
+  await page.getByRole(role, { name, exact: true }).click();
+  await page.waitForTimeout(2 * DURATIONS_MS.doubleTap);
 }
 
 /** Returns an array that collects the page's console warnings, console errors and exceptions. */

@@ -33,7 +33,9 @@ async function captureScene(page, { sceneName, locale, deviceName }) {
     ...launchOptions,
     data: { ...data, settings: { ...data.settings, locale } },
   });
-  await page.addStyleTag({ content: '[aria-label="Developer panel"] { display: none }' });
+  await page.addStyleTag({
+    content: '[aria-label="Developer panel"], .__expo_fast_refresh { display: none }',
+  });
   await run?.(createSceneDriver(page, createI18n(locale).t));
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 
