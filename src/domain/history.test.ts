@@ -1,0 +1,66 @@
+import { createDomainState, getIds } from '../../test/domainState';
+import { createDay, createFact, createUserFact, TODAY, YESTERDAY } from '../../test/factories';
+import { groupHistory, searchHistory } from './history';
+import { parseQuery } from './search';
+
+function getGroups(overrides) {
+  const state = createDomainState(overrides);
+  return groupHistory(state, state.days);
+}
+
+describe('groupHistory', () => {
+  it('orders dates and their facts most recent first', () => {
+    const days = [
+      createDay(YESTERDAY, ['space-1']),
+      createDay(TODAY, ['food-1', 'art-1']),
+      createDay('2026-12-31', ['space-2']),
+    ];
+
+    expect(getGroups({ days }).map(({ date, facts }) => [date, getIds(facts)])).toEqual([
+      ['2027-01-10', ['art-1', 'food-1']],
+      ['2027-01-09', ['space-1']],
+      ['2026-12-31', ['space-2']],
+    ]);
+  });
+
+  it.each([
+    ['only unread cards', createDay(TODAY, ['space-1'], { readCount: 0 })],
+    ['only a deleted fact', createDay(TODAY, ['deleted'])],
+    ['an empty set', createDay(TODAY, [])],
+  ])('omits a date with %s', (_, day) => {
+    expect(getGroups({ days: [day] })).toEqual([]);
+  });
+
+  it('scenario travel west: groups by the stored date, not by the timestamp', () => {
+    const readEvents = [{ factId: 'space-1', readAt: '2027-01-10T22:00:00.000Z', via: 'daily' }];
+
+    const groups = getGroups({ days: [{ ...createDay('2027-01-11', ['space-1']), readEvents }] });
+
+    expect(groups).toMatchObject([{ date: '2027-01-11' }]);
+  });
+
+  it('scenario pack update: keeps retired facts and user facts, and skips an unknown id', () => {
+    const [group] = getGroups({
+      facts: [createFact({ id: 'retired', retired: true })],
+      userFacts: [createUserFact()],
+      days: [createDay(TODAY, ['retired', 'unknown', 'user-1'])],
+    });
+
+    expect(getIds(group.facts)).toEqual(['user-1', 'retired']);
+  });
+});
+
+describe('searchHistory', () => {
+  const days = [createDay(YESTERDAY, ['space-1', 'ocean-1']), createDay(TODAY, ['space-2'])];
+
+  it.each([
+    ['', ['2027-01-10', 'space-2', '2027-01-09', 'ocean-1', 'space-1']],
+    ['space', ['2027-01-10', 'space-2', '2027-01-09', 'space-1']],
+    ['ocean', ['2027-01-09', 'ocean-1']],
+    ['volcano', []],
+  ])('lists the matches of %j under their dates', (query, expectedRows) => {
+    const rows = searchHistory(getGroups({ days }), parseQuery(query));
+
+    expect(rows.map((row) => row.date ?? row.id)).toEqual(expectedRows);
+  });
+});
