@@ -1,6 +1,7 @@
 import { foldText } from './text';
 
 const WORD_CHARACTER_PATTERN = /[a-z0-9]/;
+const NUMBER_SEPARATOR_PATTERN = /\d[.,]\d/;
 const MAX_ASCII_CHARACTER = '\x7f';
 
 export interface TextSegment {
@@ -54,12 +55,24 @@ export function highlightTerms(text: string, terms: readonly string[]): TextSegm
   return ranges.length > 0 ? splitByRanges(text, ranges) : [{ text, isMatch: false }];
 }
 
+/** False if `range` is part of a longer word or number, as "3" is in "3,000". */
+function isWholeWord(foldedText: string, { start, end }: Range): boolean {
+  const adjacentCharacters = foldedText.charAt(start - 1) + foldedText.charAt(end);
+  const boundaries = [
+    foldedText.substring(start - 2, start + 1),
+    foldedText.substring(end - 1, end + 2),
+  ];
+  return (
+    !WORD_CHARACTER_PATTERN.test(adjacentCharacters) &&
+    !boundaries.some((boundary) => NUMBER_SEPARATOR_PATTERN.test(boundary))
+  );
+}
+
 /** Marks the first occurrence of `answer` as whole words. */
 export function highlightAnswer(text: string, answer: string): TextSegment[] {
   const foldedText = foldText(text);
-  const wholeWordRanges = findRanges(foldedText, foldText(answer)).filter(
-    ({ start, end }) =>
-      !WORD_CHARACTER_PATTERN.test(foldedText.charAt(start - 1) + foldedText.charAt(end)),
+  const answerRange = findRanges(foldedText, foldText(answer)).find((range) =>
+    isWholeWord(foldedText, range),
   );
-  return splitByRanges(text, wholeWordRanges.slice(0, 1));
+  return splitByRanges(text, answerRange ? [answerRange] : []);
 }

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
@@ -14,7 +15,7 @@ export type LocalTime = string;
 export const localDateSchema = v.pipe(
   v.string(),
   v.isoDate(),
-  v.check((date) => toLocalDate(toNoon(date)) === date, 'Expected a date that exists'),
+  v.check(isExistingDate, 'Expected a date that exists'),
   v.transform((date) => date as LocalDate),
 );
 
@@ -30,6 +31,11 @@ function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' }) as LocalDate;
 }
 
+function isExistingDate(date: string): boolean {
+  const noon = toNoon(date);
+  return !Number.isNaN(noon.getTime()) && toLocalDate(noon) === date;
+}
+
 /** The hours and minutes of `date` in the JavaScript runtime's time zone. */
 export function toLocalTime(date: Date): LocalTime {
   return formatISO(date, { representation: 'time' }).slice(0, 'HH:mm'.length);
@@ -39,8 +45,11 @@ export function getLocalDate(instant: Date, timeZone: string): LocalDate {
   return toLocalDate(toZonedTime(instant, timeZone));
 }
 
+/** A `time` that daylight saving skips resolves to one hour later. */
 export function getInstant(date: LocalDate, time: LocalTime, timeZone: string): Date {
-  return fromZonedTime(`${date}T${time}:00`, timeZone);
+  const dateTime = `${date}T${time}:00`;
+  const instant = fromZonedTime(dateTime, timeZone);
+  return toZonedTime(instant, timeZone) < new Date(dateTime) ? addHours(instant, 1) : instant;
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

@@ -1,4 +1,5 @@
 const WEEKS_PER_YEAR = 52;
+const FLOAT_TOLERANCE = 1e-9;
 
 export type PlanId = 'weekly' | 'yearly';
 
@@ -18,5 +19,6 @@ export function getWeeklyPrice(product: Product): number {
 /** The fraction that `product` saves on the dearest of `products`, rounded down to a whole percent. */
 export function computeSaving(product: Product, products: readonly Product[]): number {
   const highestWeeklyPrice = Math.max(...products.map(getWeeklyPrice));
-  return Math.floor(100 * (1 - getWeeklyPrice(product) / highestWeeklyPrice)) / 100;
+  const percent = 100 * (1 - getWeeklyPrice(product) / highestWeeklyPrice);
+  return Math.floor(percent + FLOAT_TOLERANCE) / 100;
 }

@@ -7,16 +7,14 @@ import {
   type QuizItem,
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
-import type { LocalDate } from './localDate';
-import { type ReviewState, selectQuizFactIds } from './quizSelection';
+import { createEligibilityTest, type ReviewState, selectQuizFactIds } from './quizSelection';
 import { type RandomGenerator, sampleValues } from './random';
 
 export interface QuizQuestion extends QuizItem {
   readonly fact: QuizFact;
 }
 
-interface QuizSessionState extends FactSources {
-  readonly today: LocalDate;
+interface QuizSessionState extends ReviewState {
   readonly days: DayRecords;
 }
 
@@ -48,17 +46,22 @@ export function isAnsweredCorrectly(item: QuizItem): boolean {
   return item.selectedChoice === CORRECT_CHOICE;
 }
 
-/** Today's last session, if it still has a question to answer. */
+/**
+ * Today's last session, if it has an unanswered item that is still eligible. After travel west, an
+ * item can have been graded on the later date.
+ */
 export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | undefined {
   const session = state.days.get(state.today)?.quizSessions.at(-1) ?? [];
-  return getQuizQuestions(state, session).every(isAnswered) ? undefined : session;
+  const isEligible = createEligibilityTest(state);
+  const hasPendingItem = session.some((item) => {
+    const reviewItem = state.reviewItems.get(item.factId);
+    return !isAnswered(item) && reviewItem !== undefined && isEligible(reviewItem);
+  });
+  return hasPendingItem ? session : undefined;
 }
 
 /** The unfinished session, or else a new one, which is empty if no item is eligible. */
-export function getNextSession(
-  state: QuizSessionState & ReviewState,
-  random: RandomGenerator,
-): QuizItem[] {
+export function getNextSession(state: QuizSessionState, random: RandomGenerator): QuizItem[] {
   return findUnfinishedSession(state) ?? createQuizItems(selectQuizFactIds(state), random);
 }
 

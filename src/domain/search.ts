@@ -18,8 +18,7 @@ export function buildSearchIndex(facts: readonly AnyFact[]): void {
 
 /** Splits `query` into folded, literal terms. */
 export function parseQuery(query: string): string[] {
-  // The acute accent is a common apostrophe on European keyboards, and would fold to a space.
-  const terms = foldText(query.replace(/´/g, "'")).split(/\s+/);
+  const terms = foldText(query).split(/\s+/);
   return [...new Set(terms)].filter((term) => term !== '');
 }
 

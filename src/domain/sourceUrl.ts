@@ -1,6 +1,10 @@
-/** A scheme and its colon. The lookahead excludes a host with a port, as in `nasa.gov:8080`. */
-const SCHEME_PATTERN = /^([a-z][a-z0-9+.-]*):(?!\d{1,5}(?:[/?#]|$))/i;
-const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#.@\\]+(?:\.[^\s/?#.@\\]+)+(?:[/?#]\S*)?$/;
+/** A scheme and its colon. The lookahead excludes `NASA: Moon facts` and `nasa.gov:8080`. */
+const SCHEME_PATTERN = /^([a-z][a-z0-9+.-]*):(?!\s|\d{1,5}(?:[/?#]|$))/i;
+/** The non-ASCII ranges cover internationalized names and exclude general punctuation. */
+const HOST_LABEL = '[\\w\\u00c0-\\u1fff\\u3040-\\ud7ff-]+';
+const WEB_URL_PATTERN = new RegExp(
+  `^https?://(?:${HOST_LABEL}\\.)+(?!\\d)${HOST_LABEL}(?::\\d{1,5})?(?:[/?#]\\S*)?$`,
+);
 
 export function getUrlScheme(url: string): string | undefined {
   return SCHEME_PATTERN.exec(url)?.[1]?.toLowerCase();

@@ -17,6 +17,7 @@ const CHARACTER_FOLDS: Readonly<Record<string, string>> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ð: 'd',
   ı: 'i',
   ς: 'σ',
 };
@@ -33,7 +34,9 @@ export type TextDirection = 'ltr' | 'rtl';
 
 /** Removes differences of case, accents, subscripts and the kind of apostrophe, quote or dash. */
 export function foldText(text: string): string {
+  // The acute accent is a common apostrophe on European keyboards, and would decompose to a space.
   return text
+    .replace(/´/g, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(FOLD_PATTERN, (character) => CHARACTER_FOLDS[character] ?? '');

@@ -8,6 +8,8 @@ const CHOICE_FIELDS = ['answer', ...DISTRACTOR_FIELDS] as const;
 const QUIZ_FIELDS = ['question', ...CHOICE_FIELDS] as const;
 /** In the editor's order. */
 export const DRAFT_FIELDS = ['text', 'sourceTitle', 'sourceUrl', ...QUIZ_FIELDS] as const;
+/** Whitespace, and the zero-width spaces and direction marks that surround pasted text. */
+const PADDING_PATTERN = /^[\s\u200b\u200e\u200f]+|[\s\u200b\u200e\u200f]+$/g;
 
 type ChoiceField = (typeof CHOICE_FIELDS)[number];
 export type DraftField = (typeof DRAFT_FIELDS)[number];
@@ -36,7 +38,7 @@ export function createDraft(fact?: UserFact): UserFactDraft {
 }
 
 function trimDraft(draft: UserFactDraft): UserFactDraft {
-  const entries = DRAFT_FIELDS.map((field) => [field, draft[field].trim()]);
+  const entries = DRAFT_FIELDS.map((field) => [field, draft[field].replace(PADDING_PATTERN, '')]);
   return Object.fromEntries(entries) as UserFactDraft;
 }
 
@@ -71,7 +73,12 @@ function validateQuizField(
 
 /** Accents are kept, because a question may ask for a spelling. */
 function normalizeChoice(choice: string): string {
-  return choice.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').replace(/’/g, "'");
+  return choice
+    .normalize('NFC')
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/’/g, "'");
 }
 
 function validateChoice(draft: UserFactDraft, field: ChoiceField): DraftError | undefined {

@@ -46,7 +46,7 @@ describe('without a native Intl.PluralRules, as on Hermes', () => {
   });
 
   it('installs the polyfill', () => {
-    expect(Intl.PluralRules.polyfill).toBe(true);
+    expect(Intl.PluralRules.name).toBe('UngroupedPluralRules');
   });
 
   it.each([

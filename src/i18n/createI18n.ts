@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRulesPolyfill';
 
 import { createInstance, type i18n } from 'i18next';
 

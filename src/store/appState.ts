@@ -21,6 +21,7 @@ interface DerivedState {
 export interface AppState extends UserData, DerivedState {
   readonly status: 'loading' | 'ready' | LoadError;
   readonly catalogue: Catalogue;
+  readonly timeZone: string;
   readonly entitlement: Entitlement;
   readonly isPro: boolean;
   readonly isTrialEnding: boolean;
@@ -47,6 +48,7 @@ export function createInitialState({ clock, system }: Services, catalogue: Catal
     ...deriveState(data.days, clock),
     status: 'loading',
     catalogue,
+    timeZone: clock.getTimeZone(),
     entitlement: createFreeEntitlement(clock.getNow()),
     isPro: false,
     isTrialEnding: false,

@@ -57,6 +57,7 @@ function getReminderInputs(state: AppState): unknown[] {
     state.status,
     state.notificationPermission,
     state.today,
+    state.timeZone,
     isDayCompleted(state.days, state.today),
     state.settings.reminderOn,
     state.settings.reminderTime,

@@ -10,11 +10,12 @@ export const POLL_INTERVAL_MS = 10_000;
 
 /** Loads the stored data, and keeps the state current until the returned function is called. */
 export function startStore(store: AppStore): Unsubscribe {
-  const { billing, system } = store.services;
+  const { billing, clock, system } = store.services;
   const isReady = (): boolean => store.getState().status === 'ready';
 
   function pollState(): void {
     if (!isReady()) return;
+    store.setState({ timeZone: clock.getTimeZone() });
     refreshDate(store);
     checkProExpiry(store);
     if (store.getState().hasWriteError) void store.repository.flush();

@@ -22,8 +22,11 @@ export function applyEntitlement(store: AppStore, entitlement: Entitlement): voi
 }
 
 export async function refreshEntitlement(store: AppStore): Promise<void> {
+  const previousEntitlement = store.getState().entitlement;
   try {
-    applyEntitlement(store, await store.services.billing.getEntitlement());
+    const entitlement = await store.services.billing.getEntitlement();
+    // A purchase or an `onChange` event during the request is more recent.
+    if (store.getState().entitlement === previousEntitlement) applyEntitlement(store, entitlement);
   } catch {
     // The store is unreachable, so the cached entitlement applies, with its grace period.
     updateProAccess(store, store.getState().entitlement);

@@ -10,9 +10,10 @@ import type { KeyValueStorage } from '../../services/types';
 import { type Manifest, manifestSchema, STORAGE_VERSION, versionSchema } from './manifest';
 import {
   ENTITLEMENT_KEY,
+  findLargestGeneration,
   getDataKey,
+  getKeyGeneration,
   KEY_PREFIX,
-  listGenerations,
   MANIFEST_KEY,
 } from './storageKeys';
 
@@ -69,15 +70,31 @@ function getStatus(values: StoredValues, isValid: boolean): StorageSnapshot['sta
   return isValid ? 'valid' : 'corrupt';
 }
 
-/** Reads and validates everything that is stored, and writes nothing. Rejects if a read fails. */
+/** One unreadable key fails a whole `multiGet`, so the others are then read one at a time. */
+async function readValues(
+  storage: KeyValueStorage,
+  keys: readonly string[],
+): Promise<StoredValues> {
+  try {
+    return new Map(await storage.multiGet(keys));
+  } catch {
+    const reads = keys.map((key) => storage.multiGet([key]).catch(() => [[key, null] as const]));
+    return new Map((await Promise.all(reads)).flat());
+  }
+}
+
+/** Reads and validates the stored data, and writes nothing. Rejects if the manifest read fails. */
 export async function readSnapshot(
   storage: KeyValueStorage,
   defaults: UserData,
 ): Promise<StorageSnapshot> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const values: StoredValues = new Map(await storage.multiGet(keys));
-  const manifest = parseValue(manifestSchema, values.get(MANIFEST_KEY));
-  const generation = manifest?.generation ?? Math.max(0, ...listGenerations(keys));
+  const [manifestEntry] = await storage.multiGet([MANIFEST_KEY]);
+  const manifest = parseValue(manifestSchema, manifestEntry?.[1]);
+  const generation = manifest?.generation ?? findLargestGeneration(keys);
+
+  const activeKeys = keys.filter((key) => (getKeyGeneration(key) ?? generation) === generation);
+  const values = await readValues(storage, activeKeys);
   const { data, isValid } = parseGeneration(values, generation, defaults);
   return {
     status: getStatus(values, isValid && manifest !== undefined),

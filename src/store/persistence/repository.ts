@@ -46,32 +46,40 @@ export function createRepository(
     }
   }
 
-  /** Writes `partitions` and then `manifest`. Until that last write, a restart ignores them. */
-  async function writeGeneration(
-    manifest: Manifest,
-    partitions: readonly Partition[],
-  ): Promise<void> {
+  /** Until a manifest names `generation`, a restart ignores these keys. */
+  async function writeGeneration(generation: number, data: UserData): Promise<void> {
     const writtenKeys: string[] = [];
     try {
-      for (const { path, value } of partitions) {
-        const key = getDataKey(manifest.generation, path);
+      for (const { path, value } of getAllPartitions(data)) {
+        const key = getDataKey(generation, path);
         await storage.setItem(key, JSON.stringify(value));
         writtenKeys.push(key);
       }
       // Android accepts a value over about 2 MB, but throws on reading it.
       await storage.multiGet(writtenKeys);
-      await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
     } catch (error) {
       writtenKeys.forEach((key) => queue.enqueue(key, null));
       throw error;
     }
   }
 
+  async function writeManifest(manifest: Manifest): Promise<void> {
+    try {
+      await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+    } catch (error) {
+      // iOS can persist a rejected value with its next write, so the active one is written back.
+      if (activeManifest) queue.enqueue(MANIFEST_KEY, JSON.stringify(activeManifest));
+      throw error;
+    }
+    const hasPendingRollback = queue.getPendingKeys().includes(MANIFEST_KEY);
+    if (hasPendingRollback) queue.enqueue(MANIFEST_KEY, JSON.stringify(manifest));
+  }
+
   return {
     async load(defaults) {
       const snapshot = await readSnapshot(storage, defaults);
       const manifest = snapshot.manifest ?? createManifest(1, []);
-      if (snapshot.status === 'empty') await writeGeneration(manifest, []);
+      if (snapshot.status === 'empty') await writeManifest(manifest);
       if (snapshot.status === 'empty' || snapshot.status === 'valid') {
         activateManifest(manifest, snapshot.keys);
       }
@@ -93,7 +101,8 @@ export function createRepository(
         Math.max(activeManifest?.generation ?? 0, ...generations) + 1,
         retainUnreadable ? unreadableGenerations : [],
       );
-      await writeGeneration(manifest, getAllPartitions(data));
+      await writeGeneration(manifest.generation, data);
+      await writeManifest(manifest);
       activateManifest(manifest, storedKeys);
     },
     flush: queue.flush,

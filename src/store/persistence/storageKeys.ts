@@ -18,3 +18,13 @@ export function getKeyGeneration(key: string): number | undefined {
 export function listGenerations(keys: readonly string[]): number[] {
   return [...new Set(keys.flatMap((key) => getKeyGeneration(key) ?? []))];
 }
+
+/** The newest of the generations with the most keys, since an interrupted copy has fewer. */
+export function findLargestGeneration(keys: readonly string[]): number {
+  const countKeys = (generation: number): number =>
+    keys.filter((key) => getKeyGeneration(key) === generation).length;
+  const generations = listGenerations(keys).sort(
+    (first, second) => countKeys(second) - countKeys(first) || second - first,
+  );
+  return generations[0] ?? 0;
+}

@@ -17,18 +17,21 @@ export function createWriteQueue(
   let lastFlush = Promise.resolve();
 
   async function writePendingValues(): Promise<void> {
+    let hasWriteError = false;
     for (const [key, value] of pendingValues) {
-      await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
-      // A value queued during the write stays for the flush that it scheduled.
-      if (pendingValues.get(key) === value) pendingValues.delete(key);
+      try {
+        await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
+        // A value queued during the write stays for the flush that it scheduled.
+        if (pendingValues.get(key) === value) pendingValues.delete(key);
+      } catch {
+        hasWriteError = true;
+      }
     }
+    onFlushed(hasWriteError);
   }
 
   function flush(): Promise<void> {
-    lastFlush = lastFlush.then(writePendingValues).then(
-      () => onFlushed(false),
-      () => onFlushed(true),
-    );
+    lastFlush = lastFlush.then(writePendingValues);
     return lastFlush;
   }
 
