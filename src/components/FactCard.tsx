@@ -67,7 +67,7 @@ export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCard
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.xl, paddingTop: SPACING.sm, gap: SPACING.lg },
-  compactContent: { padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.sm },
+  compactContent: { padding: 14, paddingTop: 0, gap: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

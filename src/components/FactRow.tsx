@@ -9,7 +9,7 @@ import { highlightTerms } from '../domain/highlight';
 import { SIZES, SPACING } from '../theme/tokens';
 import { useSurfaceStyle } from './Card';
 import { FactText, Highlights } from './FactText';
-import { layout, useHasLargeText } from './layout';
+import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
@@ -32,6 +32,9 @@ export function FactRow({
 }: FactRowProps): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
+  const isSearchResult = terms.length > 0;
+  const hasThumbnail = !hasLargeText && !(isCompact && isSearchResult);
   const previewLineCount = hasLargeText ? 4 : 2;
   const status = isRetired(fact) ? t('fact.retired') : caption;
   return (
@@ -42,12 +45,12 @@ export function FactRow({
         onPress={onPress}
         style={[layout.row, styles.summary]}
       >
-        {!hasLargeText && <Thumbnail topicId={fact.topicId} emoji={getFactEmoji(fact)} />}
+        {hasThumbnail && <Thumbnail topicId={fact.topicId} emoji={getFactEmoji(fact)} />}
         <View style={styles.texts}>
           <FactText
             text={fact.text}
             variant="row"
-            numberOfLines={terms.length > 0 ? undefined : previewLineCount}
+            numberOfLines={isSearchResult ? undefined : previewLineCount}
           >
             <Highlights segments={highlightTerms(fact.text, terms)} tone="primary" />
           </FactText>

@@ -5,7 +5,7 @@ import { Illustration, type IllustrationProps } from './Illustration';
 import { layout } from './layout';
 
 const MAX_SIZE = 144;
-const MIN_SIZE = 44;
+const MIN_SIZE = 40;
 
 /** Takes the height that a card's text leaves, so it shrinks before the card scrolls. */
 export function FlexibleIllustration(props: Omit<IllustrationProps, 'size'>): ReactNode {

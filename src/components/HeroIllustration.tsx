@@ -22,7 +22,7 @@ export function HeroIllustration({
   size = 108,
 }: HeroIllustrationProps): ReactNode {
   const gradientId = useId();
-  const pictureSize = useIsCompact() ? size * 0.62 : size;
+  const pictureSize = useIsCompact() ? size * 0.56 : size;
   const glowSize = pictureSize * GLOW_TO_PICTURE_RATIO;
   const scale = useSharedValue(0.6);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

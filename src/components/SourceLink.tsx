@@ -10,7 +10,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { FactText } from './FactText';
 import { Icon } from './Icon';
-import { layout, useHasLargeText } from './layout';
+import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,19 +29,22 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
   const { colors } = useTheme();
   const { formatDate } = useLanguage();
   const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
   const { sourceUrl } = fact;
   const publisher = getPublisherName(fact, t);
   const title = fact.sourceTitle ?? (sourceUrl && getDisplayUrl(sourceUrl));
   const checkedLabel = isUserFact(fact)
     ? undefined
     : t('fact.checked', { date: formatDate(fact.checkedAt, 'medium') });
+  // A small phone has room for the title or the date, not both.
+  const hasTitleLine = title !== undefined && !(isCompact && checkedLabel);
   const panelStyle = [layout.row, styles.panel, { backgroundColor: colors.gradientHighlight }];
 
   const details = (
     <View style={styles.details}>
       <FactText text={publisher} variant="strong" color="onGradient" style={styles.line} />
       <View style={[styles.line, !hasLargeText && styles.captionRow]}>
-        {title !== undefined && (
+        {hasTitleLine && (
           <FactText
             text={title}
             variant="footnote"
@@ -51,8 +54,8 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
           />
         )}
         {checkedLabel !== undefined && (
-          <Text variant="footnote" color="onGradientSecondary">
-            {hasLargeText ? checkedLabel : `· ${checkedLabel}`}
+          <Text variant="footnote" color="onGradientSecondary" style={styles.checkedDate}>
+            {hasTitleLine && !hasLargeText ? `· ${checkedLabel}` : checkedLabel}
           </Text>
         )}
       </View>
@@ -74,8 +77,9 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: RADII.thumbnail, paddingHorizontal: 14, paddingVertical: 10 },
+  panel: { borderRadius: RADII.thumbnail, paddingHorizontal: 14, paddingVertical: SPACING.sm },
   details: { flex: 1, alignItems: 'flex-start' },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   line: { maxWidth: '100%' },
+  checkedDate: { flexShrink: 0 },
 });

@@ -20,7 +20,7 @@ const TYPE_STYLES = {
   headline: { fontSize: 25, lineHeight: 32, weight: 800, letterSpacing: -0.4 },
   fact: { fontSize: 21, lineHeight: 29, weight: 700, letterSpacing: -0.2 },
   longFact: { fontSize: 19, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
-  compactFact: { fontSize: 16, lineHeight: 22, weight: 700, letterSpacing: -0.2 },
+  compactFact: { fontSize: 16, lineHeight: 21, weight: 700, letterSpacing: -0.2 },
   heading: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
   button: { fontSize: 16, lineHeight: 21, weight: 700 },
   strong: { fontSize: 15, lineHeight: 20, weight: 700 },

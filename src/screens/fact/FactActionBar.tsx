@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
+import { layout, useIsCompact } from '../../components/layout';
 import { SaveButton } from '../../components/SaveButton';
 import { CATALOGUE_LANGUAGE } from '../../config/app';
 import { type AnyFact, getSpokenText, isRetired, isUserFact } from '../../domain/fact';
@@ -22,13 +22,14 @@ interface FactActionBarProps {
 export function FactActionBar({ fact, mainButton, onShare }: FactActionBarProps): ReactNode {
   const { t } = useTranslation();
   const locale = useAppState((state) => state.settings.locale);
+  const isCompact = useIsCompact();
   const { isSaved, toggleSave } = useSaveToggle(fact.id);
   const { isSpeaking, toggleSpeech } = useSpeech(
     getSpokenText(fact),
     isUserFact(fact) ? locale : CATALOGUE_LANGUAGE,
   );
   return (
-    <View style={[layout.wrappingRow, styles.bar]}>
+    <View style={[layout.wrappingRow, styles.bar, isCompact && styles.compactBar]}>
       <SaveButton isSaved={isSaved} onPress={toggleSave} />
       <IconButton
         icon="share"
@@ -42,11 +43,16 @@ export function FactActionBar({ fact, mainButton, onShare }: FactActionBarProps)
         label={t(isSpeaking ? 'fact.stopReading' : 'fact.readAloud')}
         onPress={toggleSpeech}
       />
-      <Button {...mainButton} style={layout.grow} />
+      <Button
+        {...mainButton}
+        endIcon={isCompact ? undefined : mainButton.endIcon}
+        style={layout.grow}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'center', paddingVertical: SPACING.md },
+  compactBar: { paddingVertical: SPACING.sm, gap: 6 },
 });

@@ -53,5 +53,5 @@ export function TrialTimeline({ product }: { readonly product: Product }): React
 
 const styles = StyleSheet.create({
   timeline: { gap: 6, paddingHorizontal: SPACING.sm },
-  date: { minWidth: 72 },
+  date: { minWidth: 88 },
 });

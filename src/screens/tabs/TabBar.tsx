@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: '20%',
     gap: 2,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
     paddingHorizontal: 2,
   },
 });

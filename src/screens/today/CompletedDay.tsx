@@ -71,6 +71,12 @@ export function CompletedDay({ facts }: { readonly facts: readonly AnyFact[] }):
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 0.6, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  hero: {
+    flexGrow: 0.6,
+    marginTop: -SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   thumbnails: { flexDirection: 'row', gap: SPACING.md },
 });
