@@ -19,13 +19,16 @@ function fromPickerValue(value: Date): LocalTime {
 }
 
 function TimeWheel({ time, languageTag, colorScheme, onChange }: InlineTimePickerProps): ReactNode {
+  // An explicit `locale` discards the phone's 12- or 24-hour setting unless it has this keyword.
+  const hourCycle = deviceSystem.uses24HourClock() ? 'h23' : 'h12';
+  const locale = `${languageTag.replace('-', '_')}@hours=${hourCycle}`;
   return (
     <DateTimePicker
       mode="time"
       display="spinner"
       value={toPickerValue(time)}
       timeZoneName={PICKER_TIME_ZONE}
-      locale={languageTag}
+      locale={locale}
       themeVariant={colorScheme}
       onValueChange={(_event, value) => onChange(fromPickerValue(value))}
     />
@@ -41,6 +44,8 @@ function pickTime(time: LocalTime): Promise<LocalTime | null> {
       is24Hour: deviceSystem.uses24HourClock(),
       onValueChange: (_event, value) => resolve(fromPickerValue(value)),
       onDismiss: () => resolve(null),
+      // The dialog cannot open without a foreground activity, which counts as a dismissal.
+      onError: () => resolve(null),
     });
   });
 }
