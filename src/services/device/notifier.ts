@@ -43,6 +43,13 @@ async function cancelTriggers(id: string): Promise<void> {
   );
 }
 
+/** Android's settings can turn off the channel while the app's permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export function createDeviceNotifier(clock: Clock): Notifier {
   let hasRequestedPermission = false;
 
@@ -67,7 +74,7 @@ export function createDeviceNotifier(clock: Clock): Notifier {
     async getPermission() {
       // Android reports the status `denied` before the first request too, so it cannot be used.
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return 'granted';
+      if (granted) return (await isChannelBlocked()) ? 'denied' : 'granted';
       return canAskAgain && !hasRequestedPermission ? 'undetermined' : 'denied';
     },
     async requestPermission() {
@@ -75,7 +82,7 @@ export function createDeviceNotifier(clock: Clock): Notifier {
         ios: { allowAlert: true, allowSound: true },
       });
       hasRequestedPermission = true;
-      return granted ? 'granted' : 'denied';
+      return granted && !(await isChannelBlocked()) ? 'granted' : 'denied';
     },
     async schedule(id, date, title, body, repeat = false) {
       await cancelTriggers(id);
