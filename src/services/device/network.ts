@@ -1,4 +1,4 @@
-import { getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { getNetworkStateAsync, type NetworkState, NetworkStateType } from 'expo-network';
 
 import type { Network } from '../types';
 
@@ -18,7 +18,9 @@ function getNetworkState(): Promise<NetworkState> {
 
 export const deviceNetwork: Network = {
   async isOnline() {
-    const { isConnected, isInternetReachable } = await getNetworkState();
+    const { type, isConnected, isInternetReachable } = await getNetworkState();
+    // Android reports `isConnected: false` for a transport that it cannot name, and after an error.
+    if (type === NetworkStateType.UNKNOWN) return true;
     return isConnected !== false && isInternetReachable !== false;
   },
 };
