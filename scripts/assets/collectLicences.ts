@@ -34,8 +34,11 @@ function readLicence(name: string): Licence {
   const text = licencePath
     ? unwrapParagraphs(readFileSync(licencePath, 'utf8'))
     : `Published under the ${license} licence at ${homepage}`;
-  return { name, identifier: license, text };
+  // A leading "@" would move to the end of the name in a right-to-left layout.
+  return { name: name.replace(/^@/, ''), identifier: license, text };
 }
 
-const packageNames = [...Object.keys(dependencies), FONT_PACKAGE].sort();
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(packageNames.map(readLicence), null, 2)}\n`);
+const licences = [...Object.keys(dependencies), FONT_PACKAGE]
+  .map(readLicence)
+  .sort((first, second) => first.name.localeCompare(second.name));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`);

@@ -13,6 +13,7 @@ import { IconButton } from './IconButton';
 import { layout, useIsCompact } from './layout';
 import { SourceLink } from './SourceLink';
 import { TopicSurface } from './TopicSurface';
+import { useFactLanguage } from './useFactLanguage';
 import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 interface FactCardProps {
@@ -26,6 +27,7 @@ interface FactCardProps {
 export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const factLanguage = useFactLanguage(fact);
   const textRef = useScreenReaderFocus(isCurrent ? fact.id : null);
   return (
     <TopicSurface topicId={fact.topicId} style={layout.fill}>
@@ -55,6 +57,7 @@ export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCard
         )}
         <FactText
           ref={textRef}
+          accessibilityLanguage={factLanguage}
           text={fact.text}
           variant={isCompact ? 'compactFact' : getFactVariant(fact.text)}
           color="onGradient"

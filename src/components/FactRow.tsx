@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFactEmoji } from '../catalogue/getFactEmoji';
-import { CATALOGUE_LANGUAGE } from '../config/app';
 import { type AnyFact, isRetired } from '../domain/fact';
 import { highlightTerms } from '../domain/highlight';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -13,6 +12,7 @@ import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
+import { useFactLanguage } from './useFactLanguage';
 
 interface FactRowProps {
   readonly fact: AnyFact;
@@ -32,6 +32,7 @@ export function FactRow({
 }: FactRowProps): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const factLanguage = useFactLanguage(fact);
   const isCompact = useIsCompact();
   const isSearchResult = terms.length > 0;
   const hasThumbnail = !hasLargeText && !(isCompact && isSearchResult);
@@ -41,7 +42,7 @@ export function FactRow({
     <View style={[useSurfaceStyle(), styles.container]}>
       <Touchable
         label={`${fact.text} ${status}`}
-        accessibilityLanguage={CATALOGUE_LANGUAGE}
+        accessibilityLanguage={factLanguage}
         onPress={onPress}
         style={[layout.row, styles.summary]}
       >

@@ -37,6 +37,8 @@ export function Text({
       accessibilityLanguage={language.tag}
       style={[
         getFontStyle(variant, isLatinScript),
+        // With a fixed line height, iOS can shrink such text to its minimum size.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         {
           color: colors[color],
           // React Native treats `left` as the start edge, and iOS needs it stated.

@@ -28,6 +28,8 @@ export function TextInput({ label, style, ...props }: TextInputProps): ReactNode
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
+      // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+      scrollEnabled={props.multiline ? false : undefined}
       style={[
         fontStyle,
         // A line height pushes the text of a single-line input off centre on iOS.

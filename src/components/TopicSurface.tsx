@@ -4,7 +4,6 @@ import type { ViewProps } from 'react-native';
 import type { TopicId } from '../domain/topics';
 import { TOPIC_GRADIENTS } from '../theme/gradients';
 import { RADII } from '../theme/tokens';
-import { BackdropFade } from './backdrops/BackdropFade';
 import { TopicBackdrop } from './backdrops/TopicBackdrop';
 import { Gradient } from './Gradient';
 
@@ -17,12 +16,7 @@ export function TopicSurface({ topicId, style, ...props }: TopicSurfaceProps): R
   return (
     <Gradient
       colors={TOPIC_GRADIENTS[topicId]}
-      backdrop={
-        <>
-          <TopicBackdrop topicId={topicId} />
-          <BackdropFade color={TOPIC_GRADIENTS[topicId][1]} />
-        </>
-      }
+      backdrop={<TopicBackdrop topicId={topicId} />}
       style={[{ borderRadius: RADII.card }, style]}
       {...props}
     />

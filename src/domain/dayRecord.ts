@@ -7,7 +7,13 @@ import { addLocalDays, type LocalDate, localDateSchema, timestampSchema } from '
 export const CHOICES = [0, 1, 2, 3] as const;
 export const CORRECT_CHOICE = 0;
 
-const choiceSchema = v.picklist(CHOICES);
+function isChoiceOrder(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.length === CHOICES.length &&
+    CHOICES.every((choice) => value.includes(choice))
+  );
+}
 
 const dailySetSchema = v.object({
   factIds: v.array(v.string()),
@@ -23,14 +29,8 @@ const readEventSchema = v.object({
 
 const quizItemSchema = v.object({
   factId: v.string(),
-  choiceOrder: v.pipe(
-    v.array(choiceSchema),
-    v.check(
-      (order) => order.length === CHOICES.length && new Set(order).size === CHOICES.length,
-      'Expected each choice exactly once',
-    ),
-  ),
-  selectedChoice: v.nullable(choiceSchema),
+  choiceOrder: v.custom<Choice[]>(isChoiceOrder, 'Expected each choice exactly once'),
+  selectedChoice: v.nullable(v.picklist(CHOICES)),
 });
 
 /** Everything that happened on one local date. Streak and review items are derived from it. */

@@ -1,9 +1,15 @@
 import type { ReadingState } from './dailySet';
-import { collectReadFactIds, type DayRecords, isDayCompleted } from './dayRecord';
-import { type Catalogue, findFact, findFacts, isQuizFact } from './fact';
+import {
+  collectReadFactIds,
+  CORRECT_CHOICE,
+  type DayRecords,
+  isDayCompleted,
+  type QuizItem,
+} from './dayRecord';
+import { type Catalogue, type FactSources, findFact, isQuizFact } from './fact';
 import { addLocalDays, getWeekdayIndex, type LocalDate } from './localDate';
 import type { ReviewState } from './quizSelection';
-import { isAnswered, isAnsweredCorrectly } from './quizSession';
+import { isAnswered } from './quizSession';
 import { MASTERED_BOX } from './review';
 import type { TopicId } from './topics';
 import type { UserData } from './userData';
@@ -38,8 +44,24 @@ export interface DayActivity {
 }
 
 function computeQuizAccuracy(days: DayRecords): number | null {
-  const answers = [...days.values()].flatMap((day) => day.quizSessions.flat()).filter(isAnswered);
-  return answers.length > 0 ? answers.filter(isAnsweredCorrectly).length / answers.length : null;
+  let answerCount = 0;
+  let correctCount = 0;
+  const countAnswer = ({ selectedChoice }: QuizItem): void => {
+    if (selectedChoice !== null) answerCount += 1;
+    if (selectedChoice === CORRECT_CHOICE) correctCount += 1;
+  };
+  days.forEach((day) => day.quizSessions.forEach((session) => session.forEach(countAnswer)));
+  return answerCount > 0 ? correctCount / answerCount : null;
+}
+
+/** Deleted user facts and unknown ids are not counted. */
+function countExistingFacts(
+  { catalogue, userFacts }: FactSources,
+  factIds: ReadonlySet<string>,
+): number {
+  const { factsById } = catalogue;
+  const missingIds = [...factIds].filter((id) => !factsById.has(id) && !userFacts.has(id));
+  return factIds.size - missingIds.length;
 }
 
 export function computeProgressTotals(state: ReadingState & ReviewState): ProgressTotals {
@@ -47,7 +69,7 @@ export function computeProgressTotals(state: ReadingState & ReviewState): Progre
     (item) => item.box >= MASTERED_BOX && isQuizFact(findFact(state, item.factId)),
   );
   return {
-    readCount: findFacts(state, [...state.readFactIds]).length,
+    readCount: countExistingFacts(state, state.readFactIds),
     quizAccuracy: computeQuizAccuracy(state.days),
     masteredCount: masteredItems.length,
   };
@@ -60,8 +82,8 @@ export function summarizeUserData(
   const sources = { catalogue, userFacts };
   return {
     completedDayCount: [...days.values()].filter((day) => day.dailySet?.completed).length,
-    readCount: findFacts(sources, [...collectReadFactIds(days)]).length,
-    savedCount: findFacts(sources, [...saved.keys()]).length,
+    readCount: countExistingFacts(sources, collectReadFactIds(days)),
+    savedCount: countExistingFacts(sources, new Set(saved.keys())),
     userFactCount: userFacts.size,
   };
 }

@@ -16,10 +16,12 @@ export function buildSearchIndex(facts: readonly AnyFact[]): void {
   facts.filter((fact) => !searchTextByFact.has(fact)).forEach(indexFact);
 }
 
-/** Splits `query` into folded, literal terms. */
+/** Splits `query` into folded, literal terms. The longest, which excludes most facts, is first. */
 export function parseQuery(query: string): string[] {
   const terms = foldText(query).split(/\s+/);
-  return [...new Set(terms)].filter((term) => term !== '');
+  return [...new Set(terms)]
+    .filter((term) => term !== '')
+    .sort((first, second) => second.length - first.length);
 }
 
 /** The facts that hold every term in their text, publisher or source title. */

@@ -12,8 +12,8 @@ export function returnToTabs(): void {
 }
 
 export function openToday(): void {
-  returnToTabs();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }
 
 export function openFact(factId: string): void {

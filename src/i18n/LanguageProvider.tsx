@@ -6,7 +6,11 @@ import { createI18n } from './createI18n';
 import { createFormatters, type Formatters } from './formatters';
 import { type Language, LANGUAGES } from './languages';
 
-const LanguageContext = createContext<(Language & Formatters) | null>(null);
+interface ActiveLanguage extends Language, Formatters {
+  readonly locale: Locale;
+}
+
+const LanguageContext = createContext<ActiveLanguage | null>(null);
 
 interface LanguageProviderProps {
   readonly locale: Locale;
@@ -21,7 +25,11 @@ export function LanguageProvider({
 }: LanguageProviderProps): ReactNode {
   const i18n = useMemo(() => createI18n(locale), [locale]);
   const language = useMemo(
-    () => ({ ...LANGUAGES[locale], ...createFormatters(LANGUAGES[locale].tag, uses24HourClock) }),
+    () => ({
+      locale,
+      ...LANGUAGES[locale],
+      ...createFormatters(LANGUAGES[locale].tag, uses24HourClock),
+    }),
     [locale, uses24HourClock],
   );
   return (
@@ -31,7 +39,7 @@ export function LanguageProvider({
   );
 }
 
-export function useLanguage(): Language & Formatters {
+export function useLanguage(): ActiveLanguage {
   const language = use(LanguageContext);
   if (!language) throw new Error('useLanguage requires a LanguageProvider');
   return language;

@@ -10,7 +10,7 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   getNow(): Date;
-  /** The IANA name of the phone's current time zone. */
+  /** The phone's current time zone: an IANA name, or an offset such as `+05:30`. */
   getTimeZone(): string;
 }
 

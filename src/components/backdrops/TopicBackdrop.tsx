@@ -1,8 +1,9 @@
-import { type ComponentType, memo, type ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import type { TopicId } from '../../domain/topics';
+import { TOPIC_GRADIENTS } from '../../theme/gradients';
 import { AnimalsBackdrop } from './AnimalsBackdrop';
 import { ArtBackdrop } from './ArtBackdrop';
 import { BodyBackdrop } from './BodyBackdrop';
@@ -51,6 +52,8 @@ export const TopicBackdrop = memo(function TopicBackdrop({
   topicId,
 }: TopicBackdropProps): ReactNode {
   const Backdrop = BACKDROPS[topicId];
+  const fadeId = useId();
+  const [, fadeColor] = TOPIC_GRADIENTS[topicId];
   return (
     <Svg
       width="100%"
@@ -61,6 +64,15 @@ export const TopicBackdrop = memo(function TopicBackdrop({
       aria-hidden
     >
       <Backdrop />
+      {/* Dims the lower part, so that its lines do not compete with a long fact's text. */}
+      <Defs>
+        <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.12" stopColor={fadeColor} stopOpacity={0} />
+          <Stop offset="0.48" stopColor={fadeColor} stopOpacity={0.45} />
+          <Stop offset="1" stopColor={fadeColor} stopOpacity={0.7} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={BACKDROP_WIDTH} height={BACKDROP_HEIGHT} fill={`url(#${fadeId})`} />
     </Svg>
   );
 });

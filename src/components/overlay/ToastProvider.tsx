@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -90,6 +90,8 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     screenReader.announce([toast.message, toast.detail].filter(Boolean).join('. '));
     const timer = setTimeout(
       () => setToast(null),

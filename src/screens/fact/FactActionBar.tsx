@@ -6,11 +6,10 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { layout, useIsCompact } from '../../components/layout';
 import { SaveButton } from '../../components/SaveButton';
-import { CATALOGUE_LANGUAGE } from '../../config/app';
-import { type AnyFact, getSpokenText, isRetired, isUserFact } from '../../domain/fact';
+import { useFactLanguage } from '../../components/useFactLanguage';
+import { type AnyFact, getSpokenText, isRetired } from '../../domain/fact';
 import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useSpeech } from '../../hooks/useSpeech';
-import { useAppState } from '../../store/StoreContext';
 import { SPACING } from '../../theme/tokens';
 
 interface FactActionBarProps {
@@ -21,13 +20,10 @@ interface FactActionBarProps {
 
 export function FactActionBar({ fact, mainButton, onShare }: FactActionBarProps): ReactNode {
   const { t } = useTranslation();
-  const locale = useAppState((state) => state.settings.locale);
+
   const isCompact = useIsCompact();
   const { isSaved, toggleSave } = useSaveToggle(fact.id);
-  const { isSpeaking, toggleSpeech } = useSpeech(
-    getSpokenText(fact),
-    isUserFact(fact) ? locale : CATALOGUE_LANGUAGE,
-  );
+  const { isSpeaking, toggleSpeech } = useSpeech(getSpokenText(fact), useFactLanguage(fact));
   return (
     <View style={[layout.wrappingRow, styles.bar, isCompact && styles.compactBar]}>
       <SaveButton isSaved={isSaved} onPress={toggleSave} />

@@ -8,6 +8,7 @@ import { useIsCompact } from '../../components/layout';
 import { ScreenBody } from '../../components/Screen';
 import { TapGuard } from '../../components/TapGuard';
 import { TopicSurface } from '../../components/TopicSurface';
+import { useFactLanguage } from '../../components/useFactLanguage';
 import { useScreenReaderFocus } from '../../components/useScreenReaderFocus';
 import { type Choice, CORRECT_CHOICE } from '../../domain/dayRecord';
 import {
@@ -40,6 +41,7 @@ export function QuestionView({
   const { t } = useTranslation();
   const { fact } = question;
   const isCompact = useIsCompact();
+  const factLanguage = useFactLanguage(fact);
   const scrollRef = useRef<ScrollView>(null);
   const questionRef = useScreenReaderFocus(fact.id);
   return (
@@ -48,6 +50,7 @@ export function QuestionView({
         <Chip label={t(`topics.${fact.topicId}`)} />
         <FactText
           ref={questionRef}
+          accessibilityLanguage={factLanguage}
           role="heading"
           text={fact.question}
           variant={isCompact ? 'compactFact' : 'longFact'}
@@ -61,6 +64,7 @@ export function QuestionView({
           <QuizChoice
             key={choice}
             index={index}
+            language={factLanguage}
             text={getChoiceText(fact, choice)}
             result={getChoiceResult(question, choice)}
             isSelected={choice === question.selectedChoice}

@@ -7,8 +7,8 @@ import { FactText } from '../../components/FactText';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { CATALOGUE_LANGUAGE } from '../../config/app';
 import { getTextDirection } from '../../domain/text';
+import { useLanguage } from '../../i18n/LanguageProvider';
 import { useTheme } from '../../theme/ThemeContext';
 import { RADII, SIZES } from '../../theme/tokens';
 
@@ -24,6 +24,8 @@ export type AnswerResult = keyof typeof RESULT_STYLES;
 interface QuizChoiceProps {
   readonly index: number;
   readonly text: string;
+  /** The language of `text`. */
+  readonly language: string;
   /** Set once the question is answered, on the correct choice and on a wrongly selected one. */
   readonly result: AnswerResult | undefined;
   readonly isSelected: boolean;
@@ -34,6 +36,7 @@ interface QuizChoiceProps {
 export function QuizChoice({
   index,
   text,
+  language,
   result,
   isSelected,
   isDisabled,
@@ -41,11 +44,12 @@ export function QuizChoice({
 }: QuizChoiceProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { tag } = useLanguage();
   const mark = result && RESULT_STYLES[result];
   return (
     <Touchable
       label={result ? t(`quiz.choiceLabels.${result}`, { choice: text }) : text}
-      accessibilityLanguage={CATALOGUE_LANGUAGE}
+      accessibilityLanguage={result ? tag : language}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}

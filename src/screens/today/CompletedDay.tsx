@@ -7,6 +7,7 @@ import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
 import { Chip } from '../../components/Chip';
 import { Heading } from '../../components/Heading';
 import { HeroIllustration } from '../../components/HeroIllustration';
+import { useIsCompact } from '../../components/layout';
 import { ScreenBody } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -26,6 +27,7 @@ import { WeekStrip } from './WeekStrip';
 export function CompletedDay({ facts }: { readonly facts: readonly AnyFact[] }): ReactNode {
   const { t } = useTranslation();
   const streak = useAppState((state) => state.streak);
+  const isCompact = useIsCompact();
   const milestone = findMilestone(streak);
   const contentWidth =
     Math.min(useWindowDimensions().width, SIZES.maxContentWidth) - 2 * SPACING.lg;
@@ -39,7 +41,7 @@ export function CompletedDay({ facts }: { readonly facts: readonly AnyFact[] }):
             emoji={milestone ? INTERFACE_EMOJI.trophy : INTERFACE_EMOJI.flame}
             glow="flame"
           />
-          <Heading variant="title" isCentered>
+          <Heading variant={isCompact ? 'heading' : 'title'} isCentered>
             {t('today.done')}
           </Heading>
           <StreakSummary streak={streak} />
@@ -73,7 +75,7 @@ export function CompletedDay({ facts }: { readonly facts: readonly AnyFact[] }):
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 0.6,
-    marginTop: -SPACING.md,
+
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
