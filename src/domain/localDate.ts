@@ -20,7 +20,10 @@ export const localDateSchema = v.pipe(
 );
 
 /** An instant, as `Date.prototype.toISOString` writes it. */
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timestampSchema = v.custom<string>(
+  (value) => typeof value === 'string' && v.ISO_TIMESTAMP_REGEX.test(value),
+  'Expected an ISO timestamp',
+);
 
 /** Noon exists on daylight-saving days, whereas some time zones skip midnight. */
 function toNoon(date: string): Date {

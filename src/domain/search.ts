@@ -24,16 +24,19 @@ export function parseQuery(query: string): string[] {
     .sort((first, second) => second.length - first.length);
 }
 
-/** The facts that hold every term in their text, publisher or source title. */
-export function searchFacts<F extends AnyFact>(
-  facts: readonly F[],
-  terms: readonly string[],
-): readonly F[] {
-  let matches = facts;
-  for (const term of terms) {
-    matches = matches.filter((fact) =>
-      (searchTextByFact.get(fact) ?? indexFact(fact)).includes(term),
-    );
-  }
-  return matches;
+function createTextMatcher([term, ...otherTerms]: readonly string[]): (text: string) => boolean {
+  if (term === undefined) return () => true;
+  const hasOtherTerms = createTextMatcher(otherTerms);
+  return (text) => text.includes(term) && hasOtherTerms(text);
+}
+
+/** A test for the facts that hold every term in their text, publisher or source title. */
+export function createMatcher(terms: readonly string[]): (fact: AnyFact) => boolean {
+  if (terms.length === 0) return () => true;
+  const hasEveryTerm = createTextMatcher(terms);
+  return (fact) => hasEveryTerm(searchTextByFact.get(fact) ?? indexFact(fact));
+}
+
+export function searchFacts<F extends AnyFact>(facts: readonly F[], terms: readonly string[]): F[] {
+  return facts.filter(createMatcher(terms));
 }

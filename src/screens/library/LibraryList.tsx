@@ -18,15 +18,13 @@ export interface QueryProps {
 }
 
 /** The catalogue facts that are in neither History nor Saved. */
-function useUnseenFacts(isEnabled: boolean): readonly Fact[] {
+function useUnseenFacts(): readonly Fact[] {
   const state = useReadingState();
   const saved = useAppState((current) => current.saved);
   return useMemo(() => {
-    if (!isEnabled) return [];
-    return filterReadAheadFacts(state, state.catalogue.activeFacts).filter(
-      (fact) => !saved.has(fact.id),
-    );
-  }, [isEnabled, saved, state]);
+    const unreadFacts = filterReadAheadFacts(state, state.catalogue.activeFacts);
+    return unreadFacts.filter((fact) => !saved.has(fact.id));
+  }, [saved, state]);
 }
 
 interface LibraryListProps extends QueryProps {
@@ -53,7 +51,8 @@ export function LibraryList({
   const terms = parseQuery(query);
   const isSearching = terms.length > 0;
   const ownItems = findItems(terms);
-  const catalogueMatches = searchFacts(useUnseenFacts(includesCatalogue && isSearching), terms);
+  const unseenFacts = useUnseenFacts();
+  const catalogueMatches = includesCatalogue && isSearching ? searchFacts(unseenFacts, terms) : [];
   const hasCatalogueMatches = catalogueMatches.length > 0;
 
   const upsell = !isPro && hasCatalogueMatches && (
