@@ -5,7 +5,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { layout } from './layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   readonly values: readonly Value[];
@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             label={getLabel(value)}
             onPress={() => onSelect(value)}

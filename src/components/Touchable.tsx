@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,6 +10,9 @@ import {
 
 import { useLanguage } from '../i18n/LanguageProvider';
 import { DURATIONS_MS, SIZES } from '../theme/tokens';
+
+/** VoiceOver has no trait for a tab, and would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   /** What a screen reader says. */

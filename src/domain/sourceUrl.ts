@@ -2,8 +2,10 @@
 const SCHEME_PATTERN = /^([a-z][a-z0-9+.-]*):(?!\s|\d{1,5}(?:[/?#]|$))/i;
 /** The non-ASCII ranges cover internationalized names and exclude general punctuation. */
 const HOST_LABEL = '[\\w\\u00c0-\\u1fff\\u3040-\\ud7ff-]+';
+const HOST_NAME = `(?:${HOST_LABEL}\\.)+(?!\\d)${HOST_LABEL}`;
+const IPV4_ADDRESS = '\\d{1,3}(?:\\.\\d{1,3}){3}';
 const WEB_URL_PATTERN = new RegExp(
-  `^https?://(?:${HOST_LABEL}\\.)+(?!\\d)${HOST_LABEL}(?::\\d{1,5})?(?:[/?#]\\S*)?$`,
+  `^https?://(?:${HOST_NAME}|${IPV4_ADDRESS})(?::\\d{1,5})?(?:[/?#]\\S*)?$`,
 );
 
 export function getUrlScheme(url: string): string | undefined {

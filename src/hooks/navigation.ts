@@ -6,14 +6,17 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Closes every screen above the tabs. */
+/** Closes every screen above the tabs. `canDismiss` is false after a launch by deep link. */
 export function returnToTabs(): void {
   if (router.canDismiss()) router.dismissAll();
+  else router.dismissTo('/');
 }
 
 export function openToday(): void {
-  if (router.canDismiss()) router.dismissTo('/');
-  else router.navigate('/');
+  const isAboveTabs = router.canDismiss();
+  router.dismissTo('/');
+  // `dismissTo` does not switch tabs when no screen is above them.
+  if (!isAboveTabs) router.navigate('/');
 }
 
 export function openFact(factId: string): void {

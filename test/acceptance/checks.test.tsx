@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { generateDays } from '../../dev/generateDays';
 import { loadCatalogue } from '../../src/catalogue/loadCatalogue';
+import { TAB_ROLE } from '../../src/components/Touchable';
 import arabic from '../../src/i18n/locales/ar.json';
 import {
   createDay,
@@ -97,7 +98,7 @@ it('acceptance check 5: Save with 25 saves shows the paywall and keeps the count
   expect(screen.getByText('You’ve used all 25 free saves')).toBeOnTheScreen();
 
   await pressControl('Close');
-  await pressControl('Library', 'tab');
+  await pressControl('Library', TAB_ROLE);
   expect(screen.getByText('25 of 25 saved')).toBeOnTheScreen();
 });
 
@@ -148,10 +149,10 @@ it('acceptance check 7: a user fact joins a later set and the quiz, until it is 
   expect(screen.getByText(question)).toBeOnTheScreen();
 
   await pressControl('Close');
-  await pressControl('Library', 'tab');
-  await pressControl('My facts', 'tab');
+  await pressControl('Library', TAB_ROLE);
+  await pressControl('My facts', TAB_ROLE);
   await pressControls(text, 'Edit', 'Delete fact', 'Delete');
-  await pressControl('Today', 'tab');
+  await pressControl('Today', TAB_ROLE);
   await pressControl('Quiz');
   await answerUntilQuestion(question, catalogue);
   expect(screen.getByLabelText('2 of 2 correct')).toBeOnTheScreen();
@@ -172,7 +173,7 @@ it('acceptance check 8: a History search lists yesterday’s fact under its date
   ];
   await renderApp({ data: { days }, url: '/library' });
 
-  await pressControl('History', 'tab');
+  await pressControl('History', TAB_ROLE);
   await enterText('Search what you’ve read', 'ocean');
 
   expect(getTexts(/^YESTERDAY$|JANUARY|^The answer/)).toEqual([
@@ -210,7 +211,7 @@ it('acceptance check 11: in Arabic the interface is right to left and facts stay
 
   await pressControl('Language');
   await pressControl('العربية', 'radio');
-  await pressControl(arabic.today.title, 'tab');
+  await pressControl(arabic.today.title, TAB_ROLE);
 
   expect(screen.getByTestId('app-frame')).toHaveStyle({ direction: 'rtl' });
   expect(screen.getByText(arabic.fact.next)).toHaveStyle({ writingDirection: 'rtl' });
@@ -223,7 +224,7 @@ it('acceptance check 12: without a mail app, a flag shows as queued in Settings'
   const factId = getCardFactId();
 
   await pressControls('More actions', 'Flag', 'Send report');
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   await pressControl('Queued flags, 1');
 
   expect(screen.getByText('Queued')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/Touchable';
 import { createCatalogue } from '../../src/domain/fact';
 import { getDataKey } from '../../src/store/persistence/storageKeys';
 import {
@@ -110,7 +111,7 @@ describe('after an update that edits space-1, retires space-2 and drops space-3'
     async (segment) => {
       await renderApp({ ...options, url: '/library' });
 
-      await pressControl(segment, 'tab');
+      await pressControl(segment, TAB_ROLE);
 
       expect(getControl('The corrected answer is alpha.')).toBeOnTheScreen();
       expect(getControl('The answer to space-2 is alpha. Removed after review')).toBeOnTheScreen();
@@ -196,7 +197,7 @@ describe('recovery', () => {
     expect(services.clipboard.copyText.mock.lastCall[0]).toContain('createUuid failed');
 
     await pressControl('Try again');
-    expect(getControl('Today', 'tab')).toBeOnTheScreen();
+    expect(getControl('Today', TAB_ROLE)).toBeOnTheScreen();
   });
 
   it.each(['/unknown', '/fact/unknown', '/topic/unknown'])(

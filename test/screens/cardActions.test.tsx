@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/Touchable';
 import { createDay, createFlagReport, TODAY } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
@@ -45,7 +46,7 @@ describe('on today’s card', () => {
 
   it('adds a saved fact to the Library', async () => {
     await pressControl('Save');
-    await pressControl('Library', 'tab');
+    await pressControl('Library', TAB_ROLE);
 
     expect(getRowFactIds()).toEqual(['space-1']);
     expect(screen.getByText('1 of 25 saved')).toBeOnTheScreen();
@@ -75,7 +76,7 @@ describe('on today’s card', () => {
 
   it.each([
     ['Next', 'button'],
-    ['Library', 'tab'],
+    ['Library', TAB_ROLE],
   ])('stops reading aloud on the %s %s', async (name, role) => {
     await pressControl('Read aloud');
     expect(services.speech.stop).not.toHaveBeenCalled();

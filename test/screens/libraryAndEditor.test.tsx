@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/Touchable';
 import { addLocalDays } from '../../src/domain/localDate';
 import {
   createDay,
@@ -28,7 +29,7 @@ import {
 
 async function renderLibrary(segment, options = {}) {
   const app = await renderApp({ url: '/library', ...options });
-  await pressControl(segment, 'tab');
+  await pressControl(segment, TAB_ROLE);
   return app;
 }
 
@@ -44,10 +45,10 @@ describe('the Library', () => {
     await renderApp({ url: '/library' });
     expect(screen.getByText('Keep the good ones')).toBeOnTheScreen();
 
-    await pressControl('History', 'tab');
+    await pressControl('History', TAB_ROLE);
     expect(screen.getByText('Nothing read yet')).toBeOnTheScreen();
 
-    await pressControl('My facts', 'tab');
+    await pressControl('My facts', TAB_ROLE);
     expect(screen.getByText('Know a good one?')).toBeOnTheScreen();
   });
 
@@ -226,7 +227,7 @@ describe('the editor', () => {
     expect(getCardFactId()).toBe('space-1');
     expect(screen.getByLabelText('Fact 1 of 1')).toBeOnTheScreen();
 
-    await pressControl('Library', 'tab');
+    await pressControl('Library', TAB_ROLE);
     expect(screen.getByText('Keep the good ones')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { LATE_SUCCESS_DELAY_MS, PURCHASE_TIMEOUT_MS } from '../../dev/fakeBilling';
+import { TAB_ROLE } from '../../src/components/Touchable';
 import { ENTITLEMENT_KEY } from '../../src/store/persistence/storageKeys';
 import { createDay, createFacts, createSaved, TODAY } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -201,7 +202,7 @@ describe('a subscription', () => {
     expect(screen.getByText('You’ve used all 25 free saves')).toBeOnTheScreen();
 
     await pressControl('Close');
-    await pressControl('Library', 'tab');
+    await pressControl('Library', TAB_ROLE);
     expect(screen.getByText('30 of 25 saved')).toBeOnTheScreen();
   });
 

@@ -2,13 +2,13 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupHistory, searchHistory } from '../../domain/history';
-import { useStateSlice } from '../../store/StoreContext';
+import { useReadingState } from '../../hooks/useReadingState';
 import { EmptySegment } from './EmptySegment';
 import { LibraryList, type QueryProps } from './LibraryList';
 
 export function HistorySegment(props: QueryProps): ReactNode {
   const { t } = useTranslation();
-  const state = useStateSlice('catalogue', 'userFacts', 'days');
+  const state = useReadingState();
   const groups = useMemo(() => groupHistory(state, state.days), [state]);
   if (groups.length === 0) return <EmptySegment segment="history" />;
   return (

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '../../components/IconBadge';
 import { LinkRow, SwitchRow } from '../../components/ListRow';
+import { useOpenOverlay } from '../../hooks/useOpenOverlay';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { enableReminder, updateSettings } from '../../store/actions/settings';
@@ -13,16 +14,16 @@ export function ReminderTimeRow(): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useLanguage();
   const time = useAppState((state) => state.settings.reminderTime);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [overlay, setOverlay] = useOpenOverlay<'timePicker'>();
   return (
     <>
       <LinkRow
         label={t('reminder.time')}
         value={formatTime(time)}
         leading={<IconBadge icon="clock" color="gold" />}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => setOverlay('timePicker')}
       />
-      {isPickerOpen && <ReminderTimePicker onClose={() => setIsPickerOpen(false)} />}
+      {overlay && <ReminderTimePicker onClose={() => setOverlay(null)} />}
     </>
   );
 }

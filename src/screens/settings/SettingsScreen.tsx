@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '../../components/IconBadge';
@@ -10,6 +10,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
 import { getQueuedFlags } from '../../domain/flags';
 import { getVisibleTopicIds, TOPIC_IDS } from '../../domain/topics';
+import { useOpenOverlay } from '../../hooks/useOpenOverlay';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { eraseUserData } from '../../store/actions/userData';
 import { useAppState, useAppStore } from '../../store/StoreContext';
@@ -28,7 +29,7 @@ export function SettingsScreen(): ReactNode {
   const theme = useAppState((state) => state.settings.theme);
   const visibleTopicCount = useAppState((state) => getVisibleTopicIds(state.topics).length);
   const queuedFlagCount = useAppState((state) => getQueuedFlags(state.flags).length);
-  const [overlay, setOverlay] = useState<'theme' | 'language' | 'speech' | 'erase' | null>(null);
+  const [overlay, setOverlay] = useOpenOverlay<'theme' | 'language' | 'speech' | 'erase'>();
   const closeOverlay = (): void => setOverlay(null);
 
   return (

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import type { IconName } from '../../components/icons';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TAB_ROLE, Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 
@@ -29,7 +29,7 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactN
   const color = isSelected ? 'primary' : 'secondaryText';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { getDailyCards } from '../../domain/dailySet';
-import { useReadingState } from '../../hooks/useReadingState';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { refreshDailySet } from '../../store/actions/day';
-import { useAppState, useAppStore } from '../../store/StoreContext';
+import { useAppState, useAppStore, useStateSlice } from '../../store/StoreContext';
 import { CompletedDay } from './CompletedDay';
 import { DailyReader } from './DailyReader';
 import { EmptyDay } from './EmptyDay';
@@ -16,7 +15,9 @@ import { StreakButton } from './StreakButton';
 import { TrialBanner } from './TrialBanner';
 
 function DayContent(): ReactNode {
-  const cards = getDailyCards(useReadingState());
+  const cards = getDailyCards(
+    useStateSlice('catalogue', 'userFacts', 'today', 'days', 'readFactIds'),
+  );
   if (cards.unread.length > 0) return <DailyReader cards={cards} />;
   return cards.read.length > 0 ? <CompletedDay facts={cards.read} /> : <EmptyDay />;
 }
