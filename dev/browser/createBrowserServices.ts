@@ -55,6 +55,7 @@ export function createBrowserServices(): Omit<Services, 'billing'> {
     createUuid: randomUUID,
     files: browserFiles,
     haptics: { play: () => undefined },
+    logError: console.info,
     mail: {
       async compose({ recipient, subject, body }) {
         console.info(`To: ${recipient}\nSubject: ${subject}\n\n${body}`);

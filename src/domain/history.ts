@@ -12,6 +12,7 @@ export interface HistoryGroup {
 export function groupHistory(sources: FactSources, days: DayRecords): HistoryGroup[] {
   const groups: HistoryGroup[] = [];
   sortDays(days).forEach(({ date, readEvents }) => {
+    // One loop: map, filter and reverse take over a frame after ten years of use.
     const facts: AnyFact[] = [];
     for (let index = readEvents.length - 1; index >= 0; index -= 1) {
       const event = readEvents[index];

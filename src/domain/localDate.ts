@@ -21,7 +21,10 @@ export const localDateSchema = v.pipe(
 
 /** An instant, as `Date.prototype.toISOString` writes it. */
 export const timestampSchema = v.custom<string>(
-  (value) => typeof value === 'string' && v.ISO_TIMESTAMP_REGEX.test(value),
+  (value) =>
+    typeof value === 'string' &&
+    v.ISO_TIMESTAMP_REGEX.test(value) &&
+    !Number.isNaN(Date.parse(value)),
   'Expected an ISO timestamp',
 );
 

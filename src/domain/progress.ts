@@ -60,8 +60,7 @@ function countExistingFacts(
   factIds: ReadonlySet<string>,
 ): number {
   const { factsById } = catalogue;
-  const missingIds = [...factIds].filter((id) => !factsById.has(id) && !userFacts.has(id));
-  return factIds.size - missingIds.length;
+  return [...factIds].filter((id) => factsById.has(id) || userFacts.has(id)).length;
 }
 
 export function computeProgressTotals(state: ReadingState & ReviewState): ProgressTotals {

@@ -67,15 +67,20 @@ export function selectQuizFactIds(state: ReviewState): string[] {
   return [...orderedItems].slice(0, QUIZ_LENGTH).map((item) => item.factId);
 }
 
-/** A random selection from one topic: read facts first, then unread ones. */
+/** A random selection from one topic: read facts, then unread ones, then `askedFactIds`. */
 export function selectPracticeFactIds(
   state: ReadingState,
   topicId: TopicId,
   random: RandomGenerator,
+  askedFactIds: readonly string[] = [],
 ): string[] {
   const facts = state.catalogue.activeFactsByTopic[topicId];
   const readFacts = facts.filter((fact) => state.readFactIds.has(fact.id));
-  return [readFacts, filterReadAheadFacts(state, facts)]
+  return [
+    readFacts.filter((fact) => !askedFactIds.includes(fact.id)),
+    filterReadAheadFacts(state, facts),
+    readFacts.filter((fact) => askedFactIds.includes(fact.id)),
+  ]
     .flatMap((group) => sampleValues(group, PRACTICE_QUIZ_LENGTH, random))
     .slice(0, PRACTICE_QUIZ_LENGTH)
     .map((fact) => fact.id);

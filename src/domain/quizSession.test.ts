@@ -80,6 +80,7 @@ describe('getNextSession', () => {
     const session = [
       createQuizItem('space-4', 2),
       { ...createQuizItem('space-2'), choiceOrder: [3, 1, 0, 2] },
+      createQuizItem('space-3'),
     ];
 
     expect(getSession(createQuizDay(session))).toEqual(session);

@@ -7,7 +7,12 @@ import {
   type QuizItem,
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
-import { createEligibilityTest, type ReviewState, selectQuizFactIds } from './quizSelection';
+import {
+  createEligibilityTest,
+  QUIZ_LENGTH,
+  type ReviewState,
+  selectQuizFactIds,
+} from './quizSelection';
 import { type RandomGenerator, sampleValues } from './random';
 
 export interface QuizQuestion extends QuizItem {
@@ -35,7 +40,7 @@ export function getQuizQuestions(sources: FactSources, items: readonly QuizItem[
 }
 
 export function getChoiceText(fact: FactQuestion, choice: Choice): string {
-  return fact.distractors[choice - 1] ?? fact.answer;
+  return [fact.answer, ...fact.distractors][choice] ?? '';
 }
 
 export function isAnswered(item: QuizItem): boolean {
@@ -60,9 +65,13 @@ export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | und
   return hasPendingItem ? session : undefined;
 }
 
-/** The unfinished session, or else a new one, which is empty if no item is eligible. */
+/** The unfinished session or a new one, topped up with eligible items. Empty if there are none. */
 export function getNextSession(state: QuizSessionState, random: RandomGenerator): QuizItem[] {
-  return findUnfinishedSession(state) ?? createQuizItems(selectQuizFactIds(state), random);
+  const storedItems = findUnfinishedSession(state) ?? [];
+  const newFactIds = selectQuizFactIds(state).filter(
+    (factId) => !storedItems.some((item) => item.factId === factId),
+  );
+  return [...storedItems, ...createQuizItems(newFactIds, random)].slice(0, QUIZ_LENGTH);
 }
 
 /** Sets `selectedChoice` on the item for `factId`. The first answer stands. */

@@ -22,7 +22,18 @@ export function isWebUrl(url: string): boolean {
   return WEB_URL_PATTERN.test(url);
 }
 
+function decodeUrl(url: string): string {
+  try {
+    return decodeURI(url);
+  } catch {
+    // A "%" that starts no escape sequence is shown as it is.
+    return url;
+  }
+}
+
 /** `https://www.nasa.gov/moon/` becomes `nasa.gov/moon`. */
 export function getDisplayUrl(url: string): string {
-  return url.replace(/^https?:\/\/(www\.)?/, '').replace(/\/$/, '');
+  return decodeUrl(url)
+    .replace(/^https?:\/\/(www\.)?/, '')
+    .replace(/\/$/, '');
 }

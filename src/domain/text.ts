@@ -30,6 +30,11 @@ const FOLD_PATTERN = new RegExp(
 );
 const RTL_START_PATTERN = /^[^A-Za-z]*[\u0590-\u08ff]/;
 
+/** Hebrew to the Indic and South-East Asian scripts, then CJK and Hangul. */
+const SYSTEM_SCRIPT_PATTERN = /[\u0590-\u1cff\u2e80-\ud7ff]/;
+/** Whitespace, and the zero-width spaces and direction marks that surround pasted text. */
+const PADDING_PATTERN = /^[\s\u200b\u200e\u200f]+|[\s\u200b\u200e\u200f]+$/g;
+
 export type TextDirection = 'ltr' | 'rtl';
 
 /** Removes differences of case, accents, subscripts and the kind of apostrophe, quote or dash. */
@@ -40,6 +45,15 @@ export function foldText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(FOLD_PATTERN, (character) => CHARACTER_FOLDS[character] ?? '');
+}
+
+/** Trims typed or pasted `text`, and replaces each run of spaces or line breaks with one space. */
+export function cleanInput(text: string): string {
+  return text.replace(/\s+/g, ' ').replace(PADDING_PATTERN, '');
+}
+
+export function needsSystemFont(text: string): boolean {
+  return SYSTEM_SCRIPT_PATTERN.test(text);
 }
 
 export function countCodePoints(text: string): number {

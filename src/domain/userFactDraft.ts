@@ -1,5 +1,5 @@
 import { getUrlScheme, isWebUrl, normalizeUrl } from './sourceUrl';
-import { countCodePoints, foldText } from './text';
+import { cleanInput, countCodePoints, foldText } from './text';
 import type { TopicId } from './topics';
 import { MAX_LENGTHS, MIN_TEXT_LENGTH, type UserFact, type UserFactContent } from './userFact';
 
@@ -8,8 +8,6 @@ const CHOICE_FIELDS = ['answer', ...DISTRACTOR_FIELDS] as const;
 const QUIZ_FIELDS = ['question', ...CHOICE_FIELDS] as const;
 /** In the editor's order. */
 export const DRAFT_FIELDS = ['text', 'sourceTitle', 'sourceUrl', ...QUIZ_FIELDS] as const;
-/** Whitespace, and the zero-width spaces and direction marks that surround pasted text. */
-const PADDING_PATTERN = /^[\s\u200b\u200e\u200f]+|[\s\u200b\u200e\u200f]+$/g;
 
 type ChoiceField = (typeof CHOICE_FIELDS)[number];
 export type DraftField = (typeof DRAFT_FIELDS)[number];
@@ -38,7 +36,7 @@ export function createDraft(fact?: UserFact): UserFactDraft {
 }
 
 function trimDraft(draft: UserFactDraft): UserFactDraft {
-  const entries = DRAFT_FIELDS.map((field) => [field, draft[field].replace(PADDING_PATTERN, '')]);
+  const entries = DRAFT_FIELDS.map((field) => [field, cleanInput(draft[field])]);
   return Object.fromEntries(entries) as UserFactDraft;
 }
 
@@ -77,7 +75,7 @@ function normalizeChoice(choice: string): string {
     .normalize('NFC')
     .replace(/İ/g, 'i')
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+
     .replace(/’/g, "'");
 }
 
@@ -121,5 +119,5 @@ export function getDraftContent(input: UserFactDraft, topicId: TopicId): UserFac
 }
 
 export function isAnswerInText(draft: UserFactDraft): boolean {
-  return foldText(draft.text).includes(foldText(draft.answer.trim()));
+  return foldText(cleanInput(draft.text)).includes(foldText(cleanInput(draft.answer)));
 }

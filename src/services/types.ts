@@ -151,6 +151,8 @@ export interface Services {
   readonly createUuid: () => string;
   readonly files: Files;
   readonly haptics: Haptics;
+  /** Writes the cause of a handled error to the device's log. Nothing is sent anywhere. */
+  readonly logError: (message: string, error: unknown) => void;
   readonly mail: Mail;
   readonly network: Network;
   readonly notifier: Notifier;

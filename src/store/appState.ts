@@ -25,6 +25,8 @@ export interface AppState extends UserData, DerivedState {
   readonly entitlement: Entitlement;
   readonly isPro: boolean;
   readonly isTrialEnding: boolean;
+  /** The save that the free limit last refused. Gaining Pro completes it. */
+  readonly pendingSaveFactId: string | null;
   /** Null until the system has answered. */
   readonly notificationPermission: NotificationPermission | null;
   readonly hasWriteError: boolean;
@@ -52,6 +54,7 @@ export function createInitialState({ clock, system }: Services, catalogue: Catal
     entitlement: createFreeEntitlement(clock.getNow()),
     isPro: false,
     isTrialEnding: false,
+    pendingSaveFactId: null,
     notificationPermission: null,
     hasWriteError: false,
     hasReminderError: false,

@@ -18,7 +18,9 @@ export interface AppStore extends StoreApi<AppState> {
 
 export function createAppStore(services: Services, catalogue: Catalogue): AppStore {
   const store = createStore<AppState>(() => createInitialState(services, catalogue));
-  const repository = createRepository(services.storage, (hasWriteError) => {
+  const repository = createRepository(services.storage, (writeErrors) => {
+    writeErrors.forEach((error) => services.logError('A storage write failed', error));
+    const hasWriteError = writeErrors.length > 0;
     if (hasWriteError !== store.getState().hasWriteError) store.setState({ hasWriteError });
   });
   return { ...store, services, repository };

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { isDayCompleted } from '../domain/dayRecord';
@@ -11,45 +12,46 @@ import type { AppStore } from './appStore';
 export const DAILY_REMINDER_ID = 'daily-reminder';
 export const TRIAL_REMINDER_ID = 'trial-reminder';
 
+function syncDailyReminder({ getState, services }: AppStore, t: TFunction): Promise<void> {
+  const { clock, notifier } = services;
+  const { days, settings } = getState();
+  if (!settings.reminderOn) return notifier.cancel(DAILY_REMINDER_ID);
+  const date = getNextDailyReminder(
+    settings.reminderTime,
+    days,
+    clock.getNow(),
+    clock.getTimeZone(),
+  );
+  const title = t('notifications.dailyTitle');
+  return notifier.schedule(DAILY_REMINDER_ID, date, title, t('notifications.dailyBody'), true);
+}
+
+function syncTrialReminder({ getState, services }: AppStore, t: TFunction): Promise<void> {
+  const { clock, notifier } = services;
+  const { entitlement, notificationPermission } = getState();
+  const conversion = getTrialConversion(entitlement);
+  const date = conversion && getTrialReminder(conversion);
+  if (notificationPermission !== 'granted' || !date || date <= clock.getNow()) {
+    return notifier.cancel(TRIAL_REMINDER_ID);
+  }
+  const title = t('notifications.trialTitle');
+  return notifier.schedule(TRIAL_REMINDER_ID, date, title, t('notifications.trialBody'));
+}
+
 /** Makes the scheduled notifications match the state. Nothing else schedules or cancels one. */
 async function syncReminders(store: AppStore): Promise<void> {
-  const { clock, notifier } = store.services;
+  const { notifier } = store.services;
   const notificationPermission = await notifier.getPermission();
-  const isGranted = notificationPermission === 'granted';
+  const { locale, reminderOn } = store.getState().settings;
+  const { t } = createI18n(locale);
   store.setState({ notificationPermission });
-  if (!isGranted && store.getState().settings.reminderOn)
+  if (notificationPermission === 'granted') {
+    await notifier.setChannelName(t('notifications.channel'));
+  } else if (reminderOn) {
     updateSettings(store, { reminderOn: false });
-
-  const { days, entitlement, settings } = store.getState();
-  const { t } = createI18n(settings.locale);
-  const now = clock.getNow();
-  if (isGranted) await notifier.setChannelName(t('notifications.channel'));
-
-  if (settings.reminderOn) {
-    const date = getNextDailyReminder(settings.reminderTime, days, now, clock.getTimeZone());
-    await notifier.schedule(
-      DAILY_REMINDER_ID,
-      date,
-      t('notifications.dailyTitle'),
-      t('notifications.dailyBody'),
-      true,
-    );
-  } else {
-    await notifier.cancel(DAILY_REMINDER_ID);
   }
-
-  const conversion = getTrialConversion(entitlement);
-  const trialReminder = conversion && getTrialReminder(conversion);
-  if (isGranted && trialReminder && trialReminder > now) {
-    await notifier.schedule(
-      TRIAL_REMINDER_ID,
-      trialReminder,
-      t('notifications.trialTitle'),
-      t('notifications.trialBody'),
-    );
-  } else {
-    await notifier.cancel(TRIAL_REMINDER_ID);
-  }
+  // A failure of the daily reminder must not cost the user the trial reminder.
+  await syncDailyReminder(store, t).finally(() => syncTrialReminder(store, t));
 }
 
 function getReminderInputs(state: AppState): unknown[] {
@@ -76,7 +78,10 @@ export function startReminderSync(store: AppStore): Unsubscribe {
       .then(() => syncReminders(store))
       .then(
         () => store.setState({ hasReminderError: false }),
-        () => store.setState({ hasReminderError: true }),
+        (error) => {
+          store.services.logError('Scheduling reminders failed', error);
+          store.setState({ hasReminderError: true });
+        },
       );
   }
 

@@ -58,6 +58,7 @@ export function createFakeServices(data?) {
       deleteCachedFiles: jest.fn(),
     },
     haptics: { play: jest.fn() },
+    logError: jest.fn(),
     mail: { compose: jest.fn(async () => 'composed') },
     network,
     notifier: createFakeNotifier(),

@@ -28,6 +28,7 @@ export function createDeviceServices(): Services {
     createUuid: randomUUID,
     files: deviceFiles,
     haptics: deviceHaptics,
+    logError: console.warn,
     mail: deviceMail,
     network: deviceNetwork,
     notifier: createDeviceNotifier(deviceClock),

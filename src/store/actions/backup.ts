@@ -23,7 +23,8 @@ export async function pickBackup(store: AppStore): Promise<BackupParseResult | n
     if (!file) return null;
     if (file.byteCount > MAX_BACKUP_BYTES) return { error: 'tooLarge' };
     return parseBackup(await file.readText());
-  } catch {
+  } catch (error) {
+    store.services.logError('Reading the backup file failed', error);
     return { error: 'unreadable' };
   }
 }

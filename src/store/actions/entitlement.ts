@@ -2,6 +2,7 @@ import { type Entitlement, hasProAccess, isInGracePeriod } from '../../domain/en
 import type { PlanId } from '../../domain/products';
 import { isTrialEnding } from '../../domain/reminders';
 import type { AppStore } from '../appStore';
+import { saveFact } from './saves';
 
 export type BillingError = 'cancelled' | 'timedOut' | 'failed' | 'nothingToRestore';
 
@@ -19,6 +20,8 @@ export function updateProAccess(store: AppStore, entitlement: Entitlement): void
 export function applyEntitlement(store: AppStore, entitlement: Entitlement): void {
   updateProAccess(store, entitlement);
   store.repository.saveEntitlement(entitlement);
+  const { isPro, pendingSaveFactId } = store.getState();
+  if (isPro && pendingSaveFactId !== null) saveFact(store, pendingSaveFactId);
 }
 
 export async function refreshEntitlement(store: AppStore): Promise<void> {
@@ -27,7 +30,8 @@ export async function refreshEntitlement(store: AppStore): Promise<void> {
     const entitlement = await store.services.billing.getEntitlement();
     // A purchase or an `onChange` event during the request is more recent.
     if (store.getState().entitlement === previousEntitlement) applyEntitlement(store, entitlement);
-  } catch {
+  } catch (error) {
+    store.services.logError('Refreshing the entitlement failed', error);
     // The store is unreachable, so the cached entitlement applies, with its grace period.
     updateProAccess(store, store.getState().entitlement);
   }
@@ -47,7 +51,8 @@ export async function purchasePlan(store: AppStore, planId: PlanId): Promise<Bil
     if (result.status !== 'purchased') return result.status;
     applyEntitlement(store, result.entitlement);
     return null;
-  } catch {
+  } catch (error) {
+    store.services.logError('The purchase failed', error);
     return 'failed';
   }
 }
@@ -57,7 +62,8 @@ export async function restorePurchases(store: AppStore): Promise<BillingError | 
   try {
     applyEntitlement(store, await store.services.billing.restore());
     return store.getState().isPro ? null : 'nothingToRestore';
-  } catch {
+  } catch (error) {
+    store.services.logError('Restoring purchases failed', error);
     return 'failed';
   }
 }

@@ -6,12 +6,14 @@ import { gradeReviewItem } from '../../domain/review';
 import type { AppStore } from '../appStore';
 import { commitDay } from './day';
 
-/** Stores `session` from `getNextSession`, unless it is empty or is already stored. */
+/** Stores `session` from `getNextSession`, in place of the unfinished session that it extends. */
 export function startQuiz(store: AppStore, session: QuizItem[]): void {
   const state = store.getState();
-  if (session.length === 0 || findUnfinishedSession(state)) return;
+  const unfinishedSession = findUnfinishedSession(state) ?? [];
+  if (session.length === unfinishedSession.length) return;
   const day = getDayRecord(state.days, state.today);
-  commitDay(store, { ...day, quizSessions: [...day.quizSessions, session] });
+  const otherSessions = day.quizSessions.filter((other) => other !== unfinishedSession);
+  commitDay(store, { ...day, quizSessions: [...otherSessions, session] });
 }
 
 /** Stores the answer and reschedules the fact. A second answer on the same day has no effect. */

@@ -11,7 +11,9 @@ export function putSave(store: AppStore, record: Saved): void {
 
 export function saveFact(store: AppStore, factId: string): 'saved' | 'limitReached' {
   const state = store.getState();
-  if (!state.saved.has(factId) && !canAddSave(state, state.isPro)) return 'limitReached';
+  const isAllowed = state.saved.has(factId) || canAddSave(state, state.isPro);
+  store.setState({ pendingSaveFactId: isAllowed ? null : factId });
+  if (!isAllowed) return 'limitReached';
   putSave(store, { factId, savedAt: store.services.clock.getNow().toISOString() });
   return 'saved';
 }

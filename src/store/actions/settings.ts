@@ -23,7 +23,8 @@ export async function requestNotificationPermission(store: AppStore): Promise<bo
     const notificationPermission = await notifier.requestPermission();
     store.setState({ notificationPermission });
     return notificationPermission === 'granted';
-  } catch {
+  } catch (error) {
+    store.services.logError('The permission request failed', error);
     store.setState({ hasReminderError: true });
     return false;
   }

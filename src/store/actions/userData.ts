@@ -20,7 +20,8 @@ export async function loadUserData(store: AppStore): Promise<void> {
   let snapshot: StorageSnapshot;
   try {
     snapshot = await store.repository.load(createDefaults(store));
-  } catch {
+  } catch (error) {
+    store.services.logError('Loading user data failed', error);
     store.setState({ status: 'readFailed' });
     return;
   }
@@ -42,9 +43,13 @@ export async function restoreUserData(store: AppStore, restoredData: UserData): 
 }
 
 /** Continues with the readable part of corrupt data. The corrupt values stay in storage. */
-export function recoverUserData(store: AppStore): Promise<void> {
-  const { settings, topics, days, saved, userFacts, flags } = store.getState();
-  return restoreUserData(store, { settings, topics, days, saved, userFacts, flags });
+export async function recoverUserData(store: AppStore): Promise<void> {
+  // The fault may have been transient, so the data is read again before any of it is left out.
+  await loadUserData(store);
+  const { status, settings, topics, days, saved, userFacts, flags } = store.getState();
+  if (status === 'ready') return;
+  if (status !== 'corrupt') throw new Error(`Expected status "corrupt", received "${status}"`);
+  await restoreUserData(store, { settings, topics, days, saved, userFacts, flags });
 }
 
 /** Keeps only the cached entitlement. Rejects, with the data unchanged, if storage fails. */

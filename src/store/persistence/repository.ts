@@ -29,7 +29,7 @@ export interface Repository {
 
 export function createRepository(
   storage: KeyValueStorage,
-  onFlushed: (hasWriteError: boolean) => void,
+  onFlushed: (writeErrors: readonly unknown[]) => void,
 ): Repository {
   const queue = createWriteQueue(storage, onFlushed);
   /** Undefined until valid data is loaded, which keeps unreadable data from being overwritten. */

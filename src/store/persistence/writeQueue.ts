@@ -8,26 +8,26 @@ export interface WriteQueue {
   getPendingKeys(): string[];
 }
 
-/** Writes one key at a time, and reports after each attempt whether a write is left failed. */
+/** Writes one key at a time, and reports the errors of each flush. */
 export function createWriteQueue(
   storage: KeyValueStorage,
-  onFlushed: (hasWriteError: boolean) => void,
+  onFlushed: (writeErrors: readonly unknown[]) => void,
 ): WriteQueue {
   const pendingValues = new Map<string, string | null>();
   let lastFlush = Promise.resolve();
 
   async function writePendingValues(): Promise<void> {
-    let hasWriteError = false;
+    const writeErrors: unknown[] = [];
     for (const [key, value] of pendingValues) {
       try {
         await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
         // A value queued during the write stays for the flush that it scheduled.
         if (pendingValues.get(key) === value) pendingValues.delete(key);
-      } catch {
-        hasWriteError = true;
+      } catch (error) {
+        writeErrors.push(error);
       }
     }
-    onFlushed(hasWriteError);
+    onFlushed(writeErrors);
   }
 
   function flush(): Promise<void> {
