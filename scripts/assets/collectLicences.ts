@@ -23,19 +23,28 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
+function readLicenceText(name: string): string {
+  // These two packages are MIT-licensed but publish no licence file.
+  if (name === 'expo-router') return readLicenceText('expo');
+  if (name === '@lobehub/fluent-emoji-3d') {
+    return readLicenceText('react').replace(
+      /^Copyright .*$/m,
+      'Copyright (c) Microsoft Corporation',
+    );
+  }
+  const candidatePaths = LICENCE_FILE_NAMES.map((file) => path.join('node_modules', name, file));
+  const licencePath = candidatePaths.find(existsSync);
+  if (!licencePath) throw new Error(`Package ${name} has no licence file`);
+  return readFileSync(licencePath, 'utf8');
+}
+
 function readLicence(name: string): Licence {
-  const directory = path.join('node_modules', name);
-  const { license, homepage } = JSON.parse(
-    readFileSync(path.join(directory, 'package.json'), 'utf8'),
+  const manifest = JSON.parse(
+    readFileSync(path.join('node_modules', name, 'package.json'), 'utf8'),
   );
-  const licencePath = LICENCE_FILE_NAMES.map((fileName) => path.join(directory, fileName)).find(
-    existsSync,
-  );
-  const text = licencePath
-    ? unwrapParagraphs(readFileSync(licencePath, 'utf8'))
-    : `Published under the ${license} licence at ${homepage}`;
+  const text = unwrapParagraphs(readLicenceText(name));
   // A leading "@" would move to the end of the name in a right-to-left layout.
-  return { name: name.replace(/^@/, ''), identifier: license, text };
+  return { name: name.replace(/^@/, ''), identifier: manifest.license, text };
 }
 
 const licences = [...Object.keys(dependencies), FONT_PACKAGE]
