@@ -1,4 +1,3 @@
-export { ErrorScreen as ErrorBoundary } from '../src/screens/recovery/ErrorScreen';
 export { RootStack as default } from '../src/screens/root/RootStack';
 
 /** Puts the tabs beneath a screen that a deep link opens. */

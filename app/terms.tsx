@@ -1,1 +1,1 @@
-export { TermsScreen as default } from '../src/screens/about/TermsScreen';
+export { TermsScreen as default } from '../src/screens/about/LegalPage';

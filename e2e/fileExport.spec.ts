@@ -37,7 +37,7 @@ test('a backup of a year of use restores its streak after an erase', async ({ pa
   const fileChooser = page.waitForEvent('filechooser');
   await clickControl(page, 'Restore a backup');
   await (await fileChooser).setFiles(backupPath);
-  await clickControl(page, 'Replace my data');
+  await clickControl(page, 'Continue');
 
   await expect(page.getByRole('button', { name: '365-day streak' })).toBeVisible();
 });

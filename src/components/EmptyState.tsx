@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/tokens';
 import { HeroIllustration, type HeroIllustrationProps } from './HeroIllustration';
+import { useHasLargeText } from './layout';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -20,11 +21,12 @@ export function EmptyState({
   children,
   ...illustration
 }: EmptyStateProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   useAnnouncement(title);
   return (
     <View style={styles.container}>
       <HeroIllustration {...illustration} />
-      <Text role="heading" variant="heading" isCentered>
+      <Text role="heading" variant={hasLargeText ? 'button' : 'heading'} isCentered>
         {title}
       </Text>
       <Text color="secondaryText" isCentered>

@@ -10,7 +10,7 @@ import { Chip } from './Chip';
 import { FactText } from './FactText';
 import { FlexibleIllustration } from './FlexibleIllustration';
 import { IconButton } from './IconButton';
-import { layout, useIsCompact } from './layout';
+import { layout, useIsCompact, useIsTablet } from './layout';
 import { SourceLink } from './SourceLink';
 import { TopicSurface } from './TopicSurface';
 import { useFactLanguage } from './useFactLanguage';
@@ -27,6 +27,7 @@ interface FactCardProps {
 export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const regularVariant = useIsTablet() ? 'tabletFact' : getFactVariant(fact.text);
   const factLanguage = useFactLanguage(fact);
   const textRef = useScreenReaderFocus(isCurrent ? fact.id : null);
   return (
@@ -59,7 +60,7 @@ export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCard
           ref={textRef}
           accessibilityLanguage={factLanguage}
           text={fact.text}
-          variant={isCompact ? 'compactFact' : getFactVariant(fact.text)}
+          variant={isCompact ? 'compactFact' : regularVariant}
           color="onGradient"
         />
         <SourceLink fact={fact} onOpen={onOpenSource} />

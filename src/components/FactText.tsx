@@ -40,7 +40,7 @@ export function FactText({ text, style, children = text, ...props }: FactTextPro
   const direction = getTextDirection(text);
   return (
     <View style={[{ direction }, style]}>
-      <Text contentDirection={direction} accessibilityLanguage={CATALOGUE_LANGUAGE} {...props}>
+      <Text content={text} accessibilityLanguage={CATALOGUE_LANGUAGE} {...props}>
         {children}
       </Text>
     </View>

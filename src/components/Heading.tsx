@@ -16,7 +16,7 @@ export function Heading({ variant = 'heading', ...props }: HeadingProps): ReactN
     <Text
       ref={headingRef}
       role="heading"
-      variant={useHasLargeText() ? 'heading' : variant}
+      variant={useHasLargeText() ? 'button' : variant}
       {...props}
     />
   );

@@ -6,12 +6,12 @@ import { ILLUSTRATION_SOURCES } from '../catalogue/illustrationIndex';
 export interface IllustrationProps {
   readonly emoji: string;
   readonly size: number;
-  /** Called when the picture is on screen. */
-  readonly onDisplay?: () => void;
+  /** Called when the picture is on screen, or has failed to load. */
+  readonly onSettled?: () => void;
 }
 
 /** Decorative, so screen readers skip it. */
-export function Illustration({ emoji, size, onDisplay }: IllustrationProps): ReactNode {
+export function Illustration({ emoji, size, onSettled }: IllustrationProps): ReactNode {
   return (
     <Image
       source={ILLUSTRATION_SOURCES[emoji]}
@@ -20,7 +20,8 @@ export function Illustration({ emoji, size, onDisplay }: IllustrationProps): Rea
       accessible={false}
       accessibilityLabel=""
       style={{ width: size, height: size }}
-      onDisplay={onDisplay}
+      onDisplay={onSettled}
+      onError={onSettled}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './Text';
 
 export interface NavigationHeaderProps {
@@ -22,6 +22,8 @@ export function NavigationHeader({
   action,
 }: NavigationHeaderProps): ReactNode {
   const { t } = useTranslation();
+  // Large text shrinks to fit one line, since two would break a long word.
+  const lineCount = useHasLargeText() ? 1 : 2;
   return (
     <View style={[layout.column, layout.row, styles.header]}>
       <IconButton
@@ -31,7 +33,13 @@ export function NavigationHeader({
       />
       <View style={layout.fill}>
         {title !== undefined && (
-          <Text role="heading" variant="button" isCentered numberOfLines={2} adjustsFontSizeToFit>
+          <Text
+            role="heading"
+            variant="button"
+            isCentered
+            numberOfLines={lineCount}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         )}

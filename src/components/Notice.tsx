@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-interface NoticeProps {
+export interface NoticeProps {
   readonly tone: 'primary' | 'error';
   readonly message: string;
   readonly action?: { readonly label: string; readonly onPress: () => void };

@@ -14,6 +14,9 @@ import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A longer title gets a line of its own, above the checked date. */
+const MAX_INLINE_TITLE_LENGTH = 14;
+
 export function getPublisherName(fact: AnyFact, t: TFunction): string {
   return isUserFact(fact) ? t('fact.userPublisher') : fact.publisher;
 }
@@ -38,12 +41,13 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
     : t('fact.checked', { date: formatDate(fact.checkedAt, 'medium') });
   // A small phone has room for the title or the date, not both.
   const hasTitleLine = title !== undefined && !(isCompact && checkedLabel);
+  const isTitleInline = hasTitleLine && !hasLargeText && title.length <= MAX_INLINE_TITLE_LENGTH;
   const panelStyle = [layout.row, styles.panel, { backgroundColor: colors.gradientHighlight }];
 
   const details = (
     <View style={styles.details}>
       <FactText text={publisher} variant="strong" color="onGradient" style={styles.line} />
-      <View style={[styles.line, !hasLargeText && styles.captionRow]}>
+      <View style={[styles.line, isTitleInline && styles.captionRow]}>
         {hasTitleLine && (
           <FactText
             text={title}
@@ -54,8 +58,8 @@ export function SourceLink({ fact, onOpen }: SourceLinkProps): ReactNode {
           />
         )}
         {checkedLabel !== undefined && (
-          <Text variant="footnote" color="onGradientSecondary" style={styles.checkedDate}>
-            {hasTitleLine && !hasLargeText ? `· ${checkedLabel}` : checkedLabel}
+          <Text variant="footnote" color="onGradientSecondary" style={layout.fixed}>
+            {isTitleInline ? `· ${checkedLabel}` : checkedLabel}
           </Text>
         )}
       </View>
@@ -81,5 +85,4 @@ const styles = StyleSheet.create({
   details: { flex: 1, alignItems: 'flex-start' },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   line: { maxWidth: '100%' },
-  checkedDate: { flexShrink: 0 },
 });

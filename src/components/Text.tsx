@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, type Ref, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import type { TextDirection } from '../domain/text';
+import { getTextDirection, needsSystemFont } from '../domain/text';
 import { useLanguage } from '../i18n/LanguageProvider';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
@@ -14,8 +14,8 @@ export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly isCentered?: boolean;
-  /** For text that is not in the interface language. */
-  readonly contentDirection?: TextDirection;
+  /** Text that is not in the interface language. It then sets the direction and the font. */
+  readonly content?: string;
   readonly ref?: Ref<NativeText>;
 }
 
@@ -23,13 +23,13 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
-  contentDirection,
+  content,
   style,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const language = useLanguage();
-  const isLatinScript = contentDirection ? contentDirection === 'ltr' : language.isLatinScript;
+  const isLatinScript = content ? !needsSystemFont(content) : language.isLatinScript;
   return (
     <NativeText
       allowFontScaling={use(FontScalingContext)}
@@ -43,7 +43,7 @@ export function Text({
           color: colors[color],
           // React Native treats `left` as the start edge, and iOS needs it stated.
           textAlign: isCentered ? 'center' : 'left',
-          writingDirection: contentDirection ?? language.direction,
+          writingDirection: content ? getTextDirection(content) : language.direction,
         },
         style,
       ]}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countCodePoints } from '../domain/text';
+import { cleanInput, countCodePoints } from '../domain/text';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
 import { useSurfaceStyle } from './Card';
@@ -21,7 +21,7 @@ export function TextField({ error, hint, lengthLimit, ...props }: TextFieldProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const length = countCodePoints(props.value.trim());
+  const length = countCodePoints(cleanInput(props.value));
   const message = error ?? hint;
   return (
     <View style={styles.field}>

@@ -8,6 +8,7 @@ const LARGE_FONT_SCALE = 1.3;
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
   grow: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
@@ -24,6 +25,10 @@ export const layout = StyleSheet.create({
 /** True on a short phone, where illustrations and fact text are smaller. */
 export function useIsCompact(): boolean {
   return useWindowDimensions().height < COMPACT_HEIGHT;
+}
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width > SIZES.maxContentWidth;
 }
 
 /** True at a large system text size, where side-by-side content stacks. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useServices } from '../services/ServicesContext';
+
 interface AsyncTask {
   readonly isRunning: boolean;
   readonly hasFailed: boolean;
@@ -8,6 +10,7 @@ interface AsyncTask {
 
 /** Tracks `task` for a button that shows when it is busy and a notice that shows its failure. */
 export function useAsyncTask(task: () => Promise<void>): AsyncTask {
+  const { logError } = useServices();
   const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
 
   async function run(): Promise<void> {
@@ -15,7 +18,8 @@ export function useAsyncTask(task: () => Promise<void>): AsyncTask {
     try {
       await task();
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      logError('A task failed', error);
       setStatus('failed');
     }
   }

@@ -6,14 +6,15 @@ import { useServices } from '../services/ServicesContext';
 /** Returns a function that copies `text` and then shows `confirmation`, or the failure. */
 export function useCopyText(): (text: string, confirmation?: Toast) => Promise<void> {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
+  const { clipboard, logError } = useServices();
   const showToast = useToast();
 
   return async function copyText(text, confirmation = { message: t('common.copied') }) {
     try {
       await clipboard.copyText(text);
       showToast(confirmation);
-    } catch {
+    } catch (error) {
+      logError('Copying text failed', error);
       showToast({ message: t('common.copyFailed') });
     }
   };

@@ -26,10 +26,11 @@ export function useSaveToggle(factId: string): SaveToggle {
       });
     } else if (saveFact(store, factId) === 'saved') {
       store.services.haptics.play('medium');
-      // This also replaces a pending Undo, which could otherwise exceed the free limit.
-      showToast({ message: t('fact.savedToast') });
+      store.services.screenReader.announce(t('fact.saved'));
+      // Hides a pending Undo, which could otherwise exceed the free limit.
+      showToast(null);
     } else {
-      router.navigate({ pathname: '/paywall', params: { saveFactId: factId } });
+      router.navigate({ pathname: '/paywall', params: { reason: 'saves' } });
     }
   }
 

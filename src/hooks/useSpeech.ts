@@ -14,7 +14,7 @@ interface SpeechControl {
 /** Reads `text` aloud. Speech stops when `text` changes or the screen loses focus. */
 export function useSpeech(text: string, language: string): SpeechControl {
   const { t } = useTranslation();
-  const { speech } = useServices();
+  const { logError, speech } = useServices();
   const showToast = useToast();
   const rate = useAppState((state) => state.settings.speechRate);
   const [spokenText, setSpokenText] = useState<string | null>(null);
@@ -28,7 +28,8 @@ export function useSpeech(text: string, language: string): SpeechControl {
     setSpokenText(text);
     try {
       await speech.speak(text, { language, rate });
-    } catch {
+    } catch (error) {
+      logError('Speech failed', error);
       showToast({ message: t('fact.speechFailed') });
     }
     setSpokenText(null);

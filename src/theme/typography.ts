@@ -19,6 +19,7 @@ const TYPE_STYLES = {
   title: { fontSize: 30, lineHeight: 36, weight: 800, letterSpacing: -0.6 },
   headline: { fontSize: 25, lineHeight: 32, weight: 800, letterSpacing: -0.4 },
   fact: { fontSize: 21, lineHeight: 29, weight: 700, letterSpacing: -0.2 },
+  tabletFact: { fontSize: 30, lineHeight: 41, weight: 700, letterSpacing: -0.4 },
   longFact: { fontSize: 19, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
   compactFact: { fontSize: 16, lineHeight: 21, weight: 700, letterSpacing: -0.2 },
   heading: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.2 },

@@ -90,7 +90,7 @@ describe('onboarding', () => {
     const { services } = await renderFreshInstall();
 
     await pickBackupFile(services, createBackupText({ days: [createDay(YESTERDAY, ['space-1'])] }));
-    await pressControl('Replace my data');
+    await pressControl('Continue');
 
     expect(getControl('1-day streak')).toBeOnTheScreen();
   });

@@ -215,6 +215,6 @@ describe('a subscription', () => {
 
     await resumeApp(services, '2027-01-16T08:00');
 
-    expect(screen.getByText('Reading ahead is part of Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Go online to confirm your subscription')).toBeOnTheScreen();
   });
 });

@@ -53,7 +53,7 @@ export function SpaceBackdrop(): ReactNode {
           <Ellipse rx={176} ry={74} strokeOpacity={0.13} />
           <Ellipse cx={14} cy={-8} rx={226} ry={100} strokeOpacity={0.09} />
         </G>
-        <Circle cx={-128} cy={-9.1} r={6} fill={ACCENT_COLORS.pink} />
+        <Circle cx={-104} cy={-70} r={5} fill={ACCENT_COLORS.pink} />
         <Circle cx={160} cy={-30.8} r={9} fill={ACCENT_COLORS.cyan} />
       </G>
     </G>

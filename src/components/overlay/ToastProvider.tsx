@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -15,10 +15,8 @@ import { layout } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const MESSAGE_TIMEOUT_MS = 3500;
+const MESSAGE_TIMEOUT_MS = 3000;
 const ACTION_TIMEOUT_MS = 7000;
-/** Clears the tab bar and the buttons above it. */
-const BOTTOM_OFFSET = 144;
 
 export interface Toast {
   readonly message: string;
@@ -26,11 +24,12 @@ export interface Toast {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {
+const ToastContext = createContext<(toast: Toast | null) => void>(() => {
   throw new Error('useToast requires a ToastProvider');
 });
 
-export function useToast(): (toast: Toast) => void {
+/** Returns a function that shows a toast, or hides the current one if given null. */
+export function useToast(): (toast: Toast | null) => void {
   return use(ToastContext);
 }
 
@@ -56,7 +55,7 @@ function ToastView({ message, detail, action, onDismiss }: ToastViewProps): Reac
   }
 
   return (
-    <View style={[layout.column, styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[layout.column, styles.frame, { top: insets.top + SPACING.sm }]}>
       <Animated.View
         role="alert"
         style={[styles.toast, { backgroundColor: colors.toast }, fadeStyle]}
@@ -83,15 +82,14 @@ function ToastView({ message, detail, action, onDismiss }: ToastViewProps): Reac
   );
 }
 
-/** Shows and announces one toast at a time, above `children`. */
+/** Shows and announces one toast at a time, over the header and clear of the keyboard. */
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { screenReader } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (!toast) return undefined;
-    // The keyboard would cover the toast.
-    Keyboard.dismiss();
+
     screenReader.announce([toast.message, toast.detail].filter(Boolean).join('. '));
     const timer = setTimeout(
       () => setToast(null),
@@ -112,7 +110,7 @@ const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xxl,
+
     pointerEvents: 'box-none',
   },
   toast: {
@@ -124,6 +122,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.row,
+    pointerEvents: 'box-none',
   },
-  texts: { flexGrow: 1, flexBasis: '50%', paddingVertical: 14 },
+  texts: { flexGrow: 1, flexBasis: '50%', paddingVertical: SPACING.lg, pointerEvents: 'none' },
 });

@@ -23,7 +23,7 @@ export function AboutScreen(): ReactNode {
     <Page title={t('about.title')} onBack={goBack}>
       <View style={styles.identity}>
         <BrandMark size={112} />
-        <Text variant="title" contentDirection="ltr">
+        <Text variant="title" content={APP_NAME}>
           {APP_NAME}
         </Text>
         <Text variant="label" isCentered>

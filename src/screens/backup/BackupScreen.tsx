@@ -5,7 +5,7 @@ import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
 import { Button } from '../../components/Button';
 import { HeroIllustration } from '../../components/HeroIllustration';
 import { NavigationHeader } from '../../components/NavigationHeader';
-import { Notice } from '../../components/Notice';
+import { PinnedNotice } from '../../components/PinnedNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
@@ -39,7 +39,7 @@ export function BackupScreen(): ReactNode {
         </Text>
       </ScreenBody>
       <ScreenFooter>
-        {exportTask.hasFailed && <Notice tone="error" message={t('backup.exportFailed')} />}
+        {exportTask.hasFailed && <PinnedNotice tone="error" message={t('backup.exportFailed')} />}
         <Button label={t('backup.export')} isBusy={exportTask.isRunning} onPress={exportTask.run} />
         <RestoreButton variant="secondary" />
       </ScreenFooter>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Dialog } from '../../components/overlay/Dialog';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useAppState } from '../../store/StoreContext';
 
 interface ReplaceDataDialogProps {
   readonly title: string;
@@ -23,13 +24,14 @@ export function ReplaceDataDialog({
   ...props
 }: ReplaceDataDialogProps): ReactNode {
   const { t } = useTranslation();
+  const hasData = useAppState((state) => state.settings.onboarded || state.status !== 'ready');
   const task = useAsyncTask(replaceData);
   return (
     <Dialog
       {...props}
       confirmButton={{
-        variant: 'destructive',
-        label: confirmLabel,
+        variant: hasData ? 'destructive' : 'primary',
+        label: hasData ? confirmLabel : t('common.continue'),
         isBusy: task.isRunning,
         onPress: task.run,
       }}

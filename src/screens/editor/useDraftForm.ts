@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import type { TextFieldProps } from '../../components/TextField';
+import { cleanInput } from '../../domain/text';
 import type { UserFact } from '../../domain/userFact';
 import {
   createDraft,
@@ -63,6 +64,6 @@ export function useDraftForm(fact: UserFact | undefined): DraftForm {
     return false;
   }
 
-  const hasChanges = DRAFT_FIELDS.some((field) => draft[field].trim() !== initialDraft[field]);
+  const hasChanges = DRAFT_FIELDS.some((field) => cleanInput(draft[field]) !== initialDraft[field]);
   return { draft, hasChanges, getFieldProps, validateForm };
 }

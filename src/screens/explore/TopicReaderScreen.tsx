@@ -16,7 +16,7 @@ import type { TopicId } from '../../domain/topics';
 import { goBack } from '../../hooks/navigation';
 import { readFact } from '../../store/actions/day';
 import type { AppStore } from '../../store/appStore';
-import { useAppStore } from '../../store/StoreContext';
+import { useAppState, useAppStore } from '../../store/StoreContext';
 import { FactReader } from '../fact/FactReader';
 import { getNextButton } from '../fact/getNextButton';
 import { TopicRoute } from './TopicRoute';
@@ -84,5 +84,11 @@ function TopicReader({ topicId }: { readonly topicId: TopicId }): ReactNode {
 }
 
 export function TopicReaderScreen(): ReactNode {
-  return <TopicRoute reason="explore">{(topicId) => <TopicReader topicId={topicId} />}</TopicRoute>;
+  // A new date restarts the reader, so that it leaves out the new daily set.
+  const today = useAppState((state) => state.today);
+  return (
+    <TopicRoute reason="explore">
+      {(topicId) => <TopicReader key={today} topicId={topicId} />}
+    </TopicRoute>
+  );
 }

@@ -21,7 +21,8 @@ import { getFactVariant } from '../../theme/typography';
 export const SHARE_LAYOUT_WIDTH = 400;
 export const SHARE_ASPECT_RATIO = SHARE_IMAGE_SIZE.width / SHARE_IMAGE_SIZE.height;
 
-const MAX_LINE_COUNT = 10;
+const COMPACT_TEXT_LENGTH = 200;
+const MAX_LINE_COUNT = 12;
 
 interface ShareImageProps {
   readonly fact: AnyFact;
@@ -46,10 +47,12 @@ export function ShareImage({ fact, onReady }: ShareImageProps): ReactNode {
             <FactText text={APP_NAME} variant="button" color="onGradient" />
           </View>
         </View>
-        <FlexibleIllustration emoji={getFactEmoji(fact)} onDisplay={onReady} />
+        <FlexibleIllustration emoji={getFactEmoji(fact)} onSettled={onReady} />
         <FactText
-          text={fact.text.replace(/\s*\n\s*/g, ' ')}
-          variant={getFactVariant(fact.text)}
+          text={fact.text}
+          variant={
+            fact.text.length > COMPACT_TEXT_LENGTH ? 'compactFact' : getFactVariant(fact.text)
+          }
           color="onGradient"
           numberOfLines={MAX_LINE_COUNT}
           adjustsFontSizeToFit
@@ -64,7 +67,7 @@ export function ShareImage({ fact, onReady }: ShareImageProps): ReactNode {
               style={layout.shrink}
             />
             {!isUserFact(fact) && (
-              <Text variant="footnote" color="onGradientSecondary">
+              <Text variant="footnote" color="onGradientSecondary" style={layout.fixed}>
                 {t('fact.checked', { date: formatDate(fact.checkedAt, 'medium') })}
               </Text>
             )}

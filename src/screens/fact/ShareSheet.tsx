@@ -4,8 +4,8 @@ import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../../components/overlay/Sheet';
+import { PinnedNotice } from '../../components/PinnedNotice';
 import { SHARE_IMAGE_SIZE } from '../../config/app';
 import type { AnyFact } from '../../domain/fact';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
@@ -76,7 +76,7 @@ export function ShareSheet({ fact, onClose }: ShareSheetProps): ReactNode {
         </View>
       </SheetBody>
       <SheetFooter>
-        {shareTask.hasFailed && <Notice tone="error" message={t('share.failed')} />}
+        {shareTask.hasFailed && <PinnedNotice tone="error" message={t('share.failed')} />}
         <Button
           label={t('share.confirm')}
           isBusy={!isImageReady || shareTask.isRunning}

@@ -13,7 +13,7 @@ import {
   type FlagReport,
   MAX_FLAG_NOTE_LENGTH,
 } from '../../domain/flags';
-import { countCodePoints } from '../../domain/text';
+import { cleanInput, countCodePoints } from '../../domain/text';
 
 interface FlagFormProps {
   /** The fact's earlier report, which the form edits. */
@@ -31,11 +31,11 @@ export function FlagForm({
   const initialNote = queuedReport?.note ?? '';
   const [selectedReason, setSelectedReason] = useState(queuedReport?.reason ?? FLAG_REASONS[0]);
   const [note, setNote] = useState(initialNote);
-  const isTooLong = countCodePoints(note.trim()) > MAX_FLAG_NOTE_LENGTH;
+  const isTooLong = countCodePoints(cleanInput(note)) > MAX_FLAG_NOTE_LENGTH;
 
   function changeNote(text: string): void {
     setNote(text);
-    onUnsavedNoteChange(text.trim() !== initialNote);
+    onUnsavedNoteChange(cleanInput(text) !== initialNote);
   }
 
   return (
@@ -67,7 +67,7 @@ export function FlagForm({
         <Button
           label={t('flag.send')}
           isDisabled={isTooLong}
-          onPress={() => onSubmit(selectedReason, note.trim())}
+          onPress={() => onSubmit(selectedReason, cleanInput(note))}
         />
       </SheetFooter>
     </>

@@ -5,7 +5,6 @@ import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenBody } from '../../components/Screen';
-import { openEditor, openToday } from '../../hooks/navigation';
 
 const EMOJI_BY_SEGMENT = {
   saved: INTERFACE_EMOJI.bookmark,
@@ -13,11 +12,12 @@ const EMOJI_BY_SEGMENT = {
   userFacts: INTERFACE_EMOJI.bulb,
 };
 
-export function EmptySegment({
-  segment,
-}: {
+interface EmptySegmentProps {
   readonly segment: keyof typeof EMOJI_BY_SEGMENT;
-}): ReactNode {
+  readonly onAction: () => void;
+}
+
+export function EmptySegment({ segment, onAction }: EmptySegmentProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ScreenBody>
@@ -26,11 +26,10 @@ export function EmptySegment({
         title={t(`library.${segment}.emptyTitle`)}
         message={t(`library.${segment}.emptyMessage`)}
       >
-        {segment === 'userFacts' ? (
-          <Button label={t('library.write')} onPress={() => openEditor()} />
-        ) : (
-          <Button label={t('library.openToday')} onPress={openToday} />
-        )}
+        <Button
+          label={t(segment === 'userFacts' ? 'library.write' : 'library.openToday')}
+          onPress={onAction}
+        />
       </EmptyState>
     </ScreenBody>
   );

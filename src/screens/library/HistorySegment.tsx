@@ -1,7 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { filterReadAheadFacts } from '../../domain/dailySet';
 import { groupHistory, searchHistory } from '../../domain/history';
+import { openToday } from '../../hooks/navigation';
 import { useReadingState } from '../../hooks/useReadingState';
 import { EmptySegment } from './EmptySegment';
 import { LibraryList, type QueryProps } from './LibraryList';
@@ -10,13 +12,17 @@ export function HistorySegment(props: QueryProps): ReactNode {
   const { t } = useTranslation();
   const state = useReadingState();
   const groups = useMemo(() => groupHistory(state, state.days), [state]);
-  if (groups.length === 0) return <EmptySegment segment="history" />;
+  const unreadFacts = useMemo(
+    () => filterReadAheadFacts(state, state.catalogue.activeFacts),
+    [state],
+  );
+  if (groups.length === 0) return <EmptySegment segment="history" onAction={openToday} />;
   return (
     <LibraryList
       {...props}
       searchLabel={t('library.history.search')}
       findItems={(terms) => searchHistory(groups, terms)}
-      includesCatalogue
+      otherFacts={unreadFacts}
     />
   );
 }

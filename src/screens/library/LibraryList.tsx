@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProBanner } from '../../components/ProBanner';
 import { SearchField } from '../../components/SearchField';
-import { filterReadAheadFacts } from '../../domain/dailySet';
 import type { Fact } from '../../domain/fact';
 import { parseQuery, searchFacts } from '../../domain/search';
 import { useReadingState } from '../../hooks/useReadingState';
@@ -17,22 +16,12 @@ export interface QueryProps {
   readonly onQueryChange: (query: string) => void;
 }
 
-/** The catalogue facts that are in neither History nor Saved. */
-function useUnseenFacts(): readonly Fact[] {
-  const state = useReadingState();
-  const saved = useAppState((current) => current.saved);
-  return useMemo(() => {
-    const unreadFacts = filterReadAheadFacts(state, state.catalogue.activeFacts);
-    return unreadFacts.filter((fact) => !saved.has(fact.id));
-  }, [saved, state]);
-}
-
 interface LibraryListProps extends QueryProps {
   readonly searchLabel: string;
   /** With no terms, returns every item of the segment. */
   readonly findItems: (terms: readonly string[]) => readonly FactListItem[];
-  /** Adds the catalogue's other matches for Pro, or their count for a free user. */
-  readonly includesCatalogue?: boolean;
+  /** The facts outside the segment. Their matches follow, or are counted if they need Pro. */
+  readonly otherFacts?: readonly Fact[];
   /** Shown above the items while there is no query. */
   readonly header?: ReactNode;
 }
@@ -43,21 +32,24 @@ export function LibraryList({
   onQueryChange,
   searchLabel,
   findItems,
-  includesCatalogue = false,
+  otherFacts = [],
   header,
 }: LibraryListProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useAppState((state) => state.isPro);
+  const { readFactIds } = useReadingState();
   const terms = parseQuery(query);
   const isSearching = terms.length > 0;
-  const ownItems = findItems(terms);
-  const unseenFacts = useUnseenFacts();
-  const catalogueMatches = includesCatalogue && isSearching ? searchFacts(unseenFacts, terms) : [];
-  const hasCatalogueMatches = catalogueMatches.length > 0;
+  const otherMatches = isSearching ? searchFacts(otherFacts, terms) : [];
+  const listedMatches = isPro
+    ? otherMatches
+    : otherMatches.filter((fact) => readFactIds.has(fact.id));
+  const lockedCount = otherMatches.length - listedMatches.length;
+  const otherHeading = listedMatches.length > 0 ? [{ heading: t('search.otherFacts') }] : [];
 
-  const upsell = !isPro && hasCatalogueMatches && (
+  const upsell = lockedCount > 0 && (
     <ProBanner
-      label={t('search.moreWithPro', { count: catalogueMatches.length })}
+      label={t('search.moreWithPro', { count: lockedCount })}
       caption={t('search.everyFact')}
       onPress={() => router.navigate({ pathname: '/search', params: { query } })}
     />
@@ -67,11 +59,7 @@ export function LibraryList({
     <>
       <SearchField label={searchLabel} query={query} onChange={onQueryChange} />
       <FactList
-        items={
-          isPro && hasCatalogueMatches
-            ? [...ownItems, { heading: t('search.unread') }, ...catalogueMatches]
-            : ownItems
-        }
+        items={findItems(terms).concat(otherHeading, listedMatches)}
         terms={terms}
         header={isSearching ? upsell : header}
         emptyState={<NoResults onClear={() => onQueryChange('')} />}

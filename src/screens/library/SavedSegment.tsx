@@ -3,8 +3,11 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProBanner } from '../../components/ProBanner';
+import { getSearchableFacts } from '../../domain/dailySet';
 import { FREE_SAVE_LIMIT, getSavedFacts } from '../../domain/saves';
 import { searchFacts } from '../../domain/search';
+import { openToday } from '../../hooks/navigation';
+import { useReadingState } from '../../hooks/useReadingState';
 import { useAppState, useStateSlice } from '../../store/StoreContext';
 import { EmptySegment } from './EmptySegment';
 import { LibraryList, type QueryProps } from './LibraryList';
@@ -14,7 +17,12 @@ export function SavedSegment(props: QueryProps): ReactNode {
   const isPro = useAppState((state) => state.isPro);
   const savesState = useStateSlice('catalogue', 'userFacts', 'saved');
   const facts = useMemo(() => getSavedFacts(savesState), [savesState]);
-  if (facts.length === 0) return <EmptySegment segment="saved" />;
+  const readingState = useReadingState();
+  const unsavedFacts = useMemo(
+    () => getSearchableFacts(readingState).filter((fact) => !savesState.saved.has(fact.id)),
+    [readingState, savesState],
+  );
+  if (facts.length === 0) return <EmptySegment segment="saved" onAction={openToday} />;
 
   const quotaBanner = (
     <ProBanner
@@ -30,7 +38,7 @@ export function SavedSegment(props: QueryProps): ReactNode {
       {...props}
       searchLabel={t('library.saved.search')}
       findItems={(terms) => searchFacts(facts, terms)}
-      includesCatalogue
+      otherFacts={unsavedFacts}
       header={!isPro && quotaBanner}
     />
   );

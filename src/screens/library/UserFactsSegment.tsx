@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { searchFacts } from '../../domain/search';
+import { openEditor } from '../../hooks/navigation';
 import { useAppState } from '../../store/StoreContext';
 import { EmptySegment } from './EmptySegment';
 import { LibraryList, type QueryProps } from './LibraryList';
@@ -9,7 +10,14 @@ import { LibraryList, type QueryProps } from './LibraryList';
 export function UserFactsSegment(props: QueryProps): ReactNode {
   const { t } = useTranslation();
   const facts = [...useAppState((state) => state.userFacts).values()].reverse();
-  if (facts.length === 0) return <EmptySegment segment="userFacts" />;
+
+  /** Clears a query left by another segment, which would hide the new fact. */
+  function addFirstFact(): void {
+    props.onQueryChange('');
+    openEditor();
+  }
+
+  if (facts.length === 0) return <EmptySegment segment="userFacts" onAction={addFirstFact} />;
   return (
     <LibraryList
       {...props}

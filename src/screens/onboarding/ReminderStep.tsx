@@ -26,7 +26,10 @@ export function ReminderStep({ onNext }: StepProps): ReactNode {
   const isCompact = useIsCompact();
   const time = useAppState((state) => state.settings.reminderTime);
   const enableTask = useAsyncTask(async () => {
-    if (!(await enableReminder(store))) showToast({ message: t('onboarding.reminderDenied') });
+    if (!(await enableReminder(store))) {
+      const isDenied = store.getState().notificationPermission === 'denied';
+      showToast({ message: t(isDenied ? 'onboarding.reminderDenied' : 'reminder.failed') });
+    }
     onNext();
   });
 

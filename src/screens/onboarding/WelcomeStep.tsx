@@ -24,7 +24,7 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
           <Text
             role="heading"
             variant={isCompact ? 'title' : 'display'}
-            contentDirection="ltr"
+            content={APP_NAME}
             isCentered
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { useAppState } from '../../store/StoreContext';
-import { PaywallOffer } from './PaywallOffer';
-import type { PaywallReason } from './PaywallPitch';
+import { PaywallOffer, type PaywallOfferProps } from './PaywallOffer';
 import { PurchaseSuccess } from './PurchaseSuccess';
 
-interface PaywallProps {
-  readonly reason: PaywallReason;
+interface PaywallProps extends PaywallOfferProps {
   readonly onContinue: () => void;
 }
 
 /** Success follows the entitlement, so a purchase that completes after its timeout also counts. */
-export function Paywall({ reason, onContinue }: PaywallProps): ReactNode {
+export function Paywall({ onContinue, ...offerProps }: PaywallProps): ReactNode {
   const isPro = useAppState((state) => state.isPro);
-  return isPro ? <PurchaseSuccess onContinue={onContinue} /> : <PaywallOffer reason={reason} />;
+  return isPro ? <PurchaseSuccess onContinue={onContinue} /> : <PaywallOffer {...offerProps} />;
 }

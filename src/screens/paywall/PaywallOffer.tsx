@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout, useHasLargeText, useIsCompact } from '../../components/layout';
 import { NavigationHeader } from '../../components/NavigationHeader';
-import { Notice } from '../../components/Notice';
+import { PinnedNotice } from '../../components/PinnedNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { computeSaving, type PlanId, type Product } from '../../domain/products';
-import { goBack } from '../../hooks/navigation';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { type BillingError, purchasePlan, restorePurchases } from '../../store/actions/entitlement';
 import { useAppStore } from '../../store/StoreContext';
@@ -20,7 +19,12 @@ import { StoreStatus } from './StoreStatus';
 import { TrialTimeline } from './TrialTimeline';
 import { useProducts } from './useProducts';
 
-export function PaywallOffer({ reason }: { readonly reason: PaywallReason }): ReactNode {
+export interface PaywallOfferProps {
+  readonly reason: PaywallReason;
+  readonly onClose: () => void;
+}
+
+export function PaywallOffer({ reason, onClose }: PaywallOfferProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useLanguage();
   const store = useAppStore();
@@ -50,6 +54,15 @@ export function PaywallOffer({ reason }: { readonly reason: PaywallReason }): Re
       : t(`paywall.plans.${planId}.subscribe`);
   }
 
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label={t('paywall.restore')}
+      isBusy={isRestoring}
+      isDisabled={isPurchasing}
+      onPress={() => sendRequest('restore')}
+    />
+  );
   const renewalNote = product && (
     <Text variant="footnote" color="secondaryText" isCentered>
       {t(`paywall.plans.${product.planId}.renewal`, {
@@ -60,19 +73,7 @@ export function PaywallOffer({ reason }: { readonly reason: PaywallReason }): Re
 
   return (
     <Screen>
-      <NavigationHeader
-        isTask
-        onBack={goBack}
-        action={
-          <Button
-            variant="plain"
-            label={t('paywall.restore')}
-            isBusy={isRestoring}
-            isDisabled={isPurchasing}
-            onPress={() => sendRequest('restore')}
-          />
-        }
-      />
+      <NavigationHeader isTask onBack={onClose} action={!hasLargeText && restoreButton} />
       <ScreenBody>
         <PaywallPitch reason={reason} />
         {!isCompact && <ProFeatures />}
@@ -94,10 +95,11 @@ export function PaywallOffer({ reason }: { readonly reason: PaywallReason }): Re
         {product && product.trialDays > 0 && <TrialTimeline product={product} />}
         {hasLargeText && renewalNote}
         {isCompact && <ProFeatures />}
+        {hasLargeText && restoreButton}
         <LegalLinks />
       </ScreenBody>
       <ScreenFooter>
-        {error && <Notice tone="error" message={t(`paywall.errors.${error}`)} />}
+        {error && <PinnedNotice tone="error" message={t(`paywall.errors.${error}`)} />}
         {product ? (
           <Button
             variant="pro"

@@ -6,25 +6,30 @@ import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
 import { FeatureList } from '../../components/FeatureList';
 import { Heading } from '../../components/Heading';
 import { HeroIllustration } from '../../components/HeroIllustration';
+import { useIsTablet } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { APP_NAME, PRO_NAME } from '../../config/app';
+import { useAppState } from '../../store/StoreContext';
 import { SPACING } from '../../theme/tokens';
 
 export type PaywallReason = 'general' | 'saves' | 'explore' | 'practice' | 'search';
 
 export function PaywallPitch({ reason }: { readonly reason: PaywallReason }): ReactNode {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  // A cached subscription reaches the paywall only after its offline grace period.
+  const isUnverified = useAppState((state) => state.entitlement.willRenew);
   return (
-    <View style={styles.pitch}>
-      <HeroIllustration emoji={INTERFACE_EMOJI.crown} size={72} />
-      <Text variant="title" contentDirection="ltr" isCentered style={styles.name}>
+    <View style={[styles.pitch, isTablet && styles.tabletPitch]}>
+      <HeroIllustration emoji={INTERFACE_EMOJI.crown} size={isTablet ? 128 : 80} />
+      <Text variant="title" content={APP_NAME} isCentered style={styles.name}>
         {APP_NAME}{' '}
-        <Text variant="title" contentDirection="ltr" color="proText">
+        <Text variant="title" content={APP_NAME} color="proText">
           {PRO_NAME}
         </Text>
       </Text>
       <Heading variant="label" color="secondaryText" isCentered>
-        {t(`paywall.reasons.${reason}`)}
+        {t(isUnverified ? 'subscription.unverified' : `paywall.reasons.${reason}`)}
       </Heading>
     </View>
   );
@@ -47,5 +52,6 @@ export function ProFeatures(): ReactNode {
 
 const styles = StyleSheet.create({
   pitch: { gap: 2 },
+  tabletPitch: { marginTop: 'auto', marginBottom: SPACING.lg },
   name: { marginTop: -SPACING.md },
 });

@@ -14,15 +14,17 @@ import { QuizRunner } from './QuizRunner';
 
 interface PracticeQuizProps {
   readonly topicId: TopicId;
-  readonly onRestart: () => void;
+  /** The facts of the earlier rounds. */
+  readonly askedFactIds: readonly string[];
+  readonly onRestart: (roundFactIds: readonly string[]) => void;
 }
 
-function PracticeQuiz({ topicId, onRestart }: PracticeQuizProps): ReactNode {
+function PracticeQuiz({ topicId, askedFactIds, onRestart }: PracticeQuizProps): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
   const { random } = store.services;
   const [items] = useState(() =>
-    createQuizItems(selectPracticeFactIds(store.getState(), topicId, random), random),
+    createQuizItems(selectPracticeFactIds(store.getState(), topicId, random, askedFactIds), random),
   );
   return (
     <QuizRunner
@@ -37,7 +39,11 @@ function PracticeQuiz({ topicId, onRestart }: PracticeQuizProps): ReactNode {
           getCaption={({ fact }) => t('quiz.choiceLabels.correct', { choice: fact.answer })}
         >
           <Button label={t('common.done')} onPress={goBack} />
-          <Button variant="plain" label={t('practice.again')} onPress={onRestart} />
+          <Button
+            variant="plain"
+            label={t('practice.again')}
+            onPress={() => onRestart(items.map((item) => item.factId))}
+          />
         </QuizResults>
       )}
     />
@@ -45,14 +51,15 @@ function PracticeQuiz({ topicId, onRestart }: PracticeQuizProps): ReactNode {
 }
 
 export function PracticeQuizScreen(): ReactNode {
-  const [sessionIndex, setSessionIndex] = useState(0);
+  const [askedFactIds, setAskedFactIds] = useState<readonly string[]>([]);
   return (
     <TopicRoute reason="practice">
       {(topicId) => (
         <PracticeQuiz
-          key={sessionIndex}
+          key={askedFactIds.length}
+          askedFactIds={askedFactIds}
           topicId={topicId}
-          onRestart={() => setSessionIndex(sessionIndex + 1)}
+          onRestart={(roundFactIds) => setAskedFactIds([...askedFactIds, ...roundFactIds])}
         />
       )}
     </TopicRoute>

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { FactText } from '../../components/FactText';
@@ -44,6 +44,11 @@ export function QuestionView({
   const factLanguage = useFactLanguage(fact);
   const scrollRef = useRef<ScrollView>(null);
   const questionRef = useScreenReaderFocus(fact.id);
+
+  function revealFeedback({ nativeEvent }: LayoutChangeEvent): void {
+    if (isAnswered(question)) scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
   return (
     <ScreenBody ref={scrollRef}>
       <TopicSurface topicId={fact.topicId} style={styles.card}>
@@ -73,15 +78,18 @@ export function QuestionView({
           />
         ))}
       </TapGuard>
-      <View style={!isCompact && styles.feedbackArea}>
+      {/* The key remounts the view after the answer, so that `onLayout` is called again. */}
+      <View
+        key={question.selectedChoice}
+        style={!isCompact && styles.feedbackArea}
+        onLayout={revealFeedback}
+      >
         {isAnswered(question) && (
-          <View onLayout={() => scrollRef.current?.scrollToEnd()}>
-            <QuizFeedback
-              fact={fact}
-              isCorrect={isAnsweredCorrectly(question)}
-              wrongAnswerMessage={wrongAnswerMessage}
-            />
-          </View>
+          <QuizFeedback
+            fact={fact}
+            isCorrect={isAnsweredCorrectly(question)}
+            wrongAnswerMessage={wrongAnswerMessage}
+          />
         )}
       </View>
     </ScreenBody>

@@ -10,6 +10,7 @@ import { getPublisherName } from '../../components/SourceLink';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useFactLanguage } from '../../components/useFactLanguage';
 import type { QuizFact } from '../../domain/fact';
 import { highlightAnswer } from '../../domain/highlight';
 import { SPACING } from '../../theme/tokens';
@@ -27,6 +28,7 @@ export function QuizFeedback({
 }: QuizFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const factLanguage = useFactLanguage(fact);
   const message = isCorrect ? t('quiz.correct') : wrongAnswerMessage;
   useAnnouncement(`${message} ${t('quiz.choiceLabels.correct', { choice: fact.answer })}`);
   return (
@@ -37,7 +39,7 @@ export function QuizFeedback({
       <View style={styles.fact}>
         {!hasLargeText && <Thumbnail topicId={fact.topicId} emoji={getFactEmoji(fact)} />}
         <View style={[layout.fill, styles.texts]}>
-          <FactText text={fact.text} variant="note">
+          <FactText text={fact.text} variant="note" accessibilityLanguage={factLanguage}>
             <Highlights segments={highlightAnswer(fact.text, fact.answer)} tone="success" />
           </FactText>
           <Text variant="footnote" color="secondaryText">

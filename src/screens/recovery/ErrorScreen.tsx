@@ -1,4 +1,3 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { useCopyText } from '../../hooks/useCopyText';
 
-export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+interface ErrorScreenProps {
+  readonly error: Error;
+  readonly onRetry: () => void;
+}
+
+export function ErrorScreen({ error, onRetry }: ErrorScreenProps): ReactNode {
   const { t } = useTranslation();
   const copyText = useCopyText();
   return (
@@ -19,7 +23,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           title={t('errors.renderTitle')}
           message={t('errors.renderMessage')}
         >
-          <Button label={t('common.retry')} onPress={retry} />
+          <Button label={t('common.retry')} onPress={onRetry} />
           <Button
             variant="plain"
             label={t('errors.copyDetails')}

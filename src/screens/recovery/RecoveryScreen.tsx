@@ -34,15 +34,13 @@ export function RecoveryScreen({ error }: { readonly error: LoadError }): ReactN
           message={t(`recovery.${error}.message`)}
         >
           <Button label={t('common.retry')} onPress={retryLoad} />
-          {error !== 'newerVersion' && (
-            <>
-              <RestoreButton variant="secondary" />
-              <Button
-                variant="plain"
-                label={t('recovery.continue')}
-                onPress={() => setIsConfirming(true)}
-              />
-            </>
+          {error !== 'newerVersion' && <RestoreButton variant="secondary" />}
+          {error === 'corrupt' && (
+            <Button
+              variant="plain"
+              label={t('recovery.continue')}
+              onPress={() => setIsConfirming(true)}
+            />
           )}
         </EmptyState>
       </ScreenBody>

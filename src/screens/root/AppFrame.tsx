@@ -12,6 +12,7 @@ import { useLanguage } from '../../i18n/LanguageProvider';
 import { useAppState } from '../../store/StoreContext';
 import { FONT_SOURCES } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeContext';
+import { ErrorBoundary } from '../recovery/ErrorBoundary';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { WriteErrorBanner } from './WriteErrorBanner';
 
@@ -38,10 +39,12 @@ export function AppFrame({ children }: { readonly children: ReactNode }): ReactN
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <ToastProvider>
-        <OverlayProvider>
-          {status === 'ready' ? children : <RecoveryScreen error={status} />}
-          <WriteErrorBanner />
-        </OverlayProvider>
+        <ErrorBoundary>
+          <OverlayProvider>
+            {status === 'ready' ? children : <RecoveryScreen error={status} />}
+            <WriteErrorBanner />
+          </OverlayProvider>
+        </ErrorBoundary>
       </ToastProvider>
     </View>
   );

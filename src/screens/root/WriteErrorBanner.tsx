@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from '../../components/Notice';
+import { PinnedNotice } from '../../components/PinnedNotice';
 import { useAppState, useAppStore } from '../../store/StoreContext';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -16,7 +16,7 @@ export function WriteErrorBanner(): ReactNode {
   if (!hasWriteError) return null;
   return (
     <View style={{ backgroundColor: colors.errorTint, paddingBottom: insets.bottom }}>
-      <Notice
+      <PinnedNotice
         tone="error"
         message={t('errors.writeFailed')}
         action={{ label: t('common.retry'), onPress: repository.flush }}

@@ -7,7 +7,7 @@ import { useToast } from '../../components/overlay/ToastProvider';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
-import { getTopicWeight, TOPIC_IDS } from '../../domain/topics';
+import { getTopicWeight, getVisibleTopicIds, TOPIC_IDS, type TopicId } from '../../domain/topics';
 import { goBack } from '../../hooks/navigation';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { resetTopics, setTopicHidden, setTopics } from '../../store/actions/topics';
@@ -20,6 +20,12 @@ export function TopicSettingsScreen(): ReactNode {
   const store = useAppStore();
   const showToast = useToast();
   const topics = useAppState((state) => state.topics);
+
+  function toggleTopic(topicId: TopicId): void {
+    setTopicHidden(store, topicId, !topics[topicId].hidden);
+    const areAllHidden = getVisibleTopicIds(store.getState().topics).length === 0;
+    showToast(areAllHidden ? { message: t('today.allHiddenTitle') } : null);
+  }
 
   function resetWithUndo(): void {
     resetTopics(store);
@@ -47,7 +53,7 @@ export function TopicSettingsScreen(): ReactNode {
               }
               leading={<Thumbnail topicId={topicId} size={SIZES.smallThumbnail} />}
               isChecked={!topic.hidden}
-              onPress={() => setTopicHidden(store, topicId, !topic.hidden)}
+              onPress={() => toggleTopic(topicId)}
             />
           );
         })}

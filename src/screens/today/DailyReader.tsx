@@ -15,7 +15,6 @@ import { useAppStore } from '../../store/StoreContext';
 import { SPACING } from '../../theme/tokens';
 import { FactReader } from '../fact/FactReader';
 import { getNextButton } from '../fact/getNextButton';
-import { ShortSetNotice } from './ShortSetNotice';
 import { useQuizStatus } from './useQuizStatus';
 
 function QuizShortcut(): ReactNode {
@@ -77,7 +76,7 @@ export function DailyReader({ cards }: { readonly cards: DailyCards }): ReactNod
           currentIndex={index}
         />
       </StepBar>
-      <ShortSetNotice />
+
       <FactReader
         facts={facts}
         index={index}

@@ -10,9 +10,9 @@ import { refreshDailySet } from '../../store/actions/day';
 import { useAppState, useAppStore, useStateSlice } from '../../store/StoreContext';
 import { CompletedDay } from './CompletedDay';
 import { DailyReader } from './DailyReader';
+import { DayNotice } from './DayNotice';
 import { EmptyDay } from './EmptyDay';
 import { StreakButton } from './StreakButton';
-import { TrialBanner } from './TrialBanner';
 
 function DayContent(): ReactNode {
   const cards = getDailyCards(
@@ -38,7 +38,7 @@ export function TodayScreen(): ReactNode {
         caption={formatDate(today, 'long')}
         action={<StreakButton />}
       />
-      <TrialBanner />
+      <DayNotice />
       <DayContent key={today} />
     </Screen>
   );

@@ -1,5 +1,5 @@
-import { countNextQuizItems } from '../../domain/quizSelection';
-import { findUnfinishedSession } from '../../domain/quizSession';
+import { countNextQuizItems, QUIZ_LENGTH } from '../../domain/quizSelection';
+import { findUnfinishedSession, isAnswered } from '../../domain/quizSession';
 import type { AppState } from '../../store/appState';
 import { useAppState } from '../../store/StoreContext';
 
@@ -8,10 +8,10 @@ type QuizStatus = 'unavailable' | 'available' | 'unfinished' | 'repeatable' | 'f
 
 function getQuizStatus(state: AppState): QuizStatus {
   if (findUnfinishedSession(state)) return 'unfinished';
-  const hasEligibleItems = countNextQuizItems(state) > 0;
-  if (state.days.get(state.today)?.quizSessions.length)
-    return hasEligibleItems ? 'repeatable' : 'finished';
-  return hasEligibleItems ? 'available' : 'unavailable';
+  const sessions = state.days.get(state.today)?.quizSessions ?? [];
+  const answerCount = sessions.flat().filter(isAnswered).length;
+  if (countNextQuizItems(state) === 0) return answerCount > 0 ? 'finished' : 'unavailable';
+  return answerCount >= QUIZ_LENGTH ? 'repeatable' : 'available';
 }
 
 export function useQuizStatus(): QuizStatus {
