@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { BillingOutcome } from './fakeBilling';
 
-export interface DevSettings {
+interface DevSettings {
   /** Added to the real date. */
   readonly dayOffset: number;
   readonly billingOutcome: BillingOutcome;

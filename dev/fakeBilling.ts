@@ -30,7 +30,7 @@ interface Subscription {
 }
 
 /** Adds the changes that happen in a real store, outside the app. Each one calls `onChange`. */
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Ends the trial or the current period now, and starts a paid period. */
   renewSubscription(): Promise<void>;
   cancelSubscription(): Promise<void>;

@@ -8,7 +8,7 @@ export interface Logger {
 }
 
 /** Returns the exit code. */
-export type Command = (args: string[], logger: Logger) => number | Promise<number>;
+type Command = (args: string[], logger: Logger) => number | Promise<number>;
 
 /** Distinct from 1, which means that the command ran and that some facts failed. */
 const ERROR_EXIT_CODE = 2;

@@ -4,7 +4,7 @@ import { parseDirectory } from './cli';
 import { DEFAULT_INDEX_PATH } from './illustrations';
 import { DEFAULT_FACTS_DIRECTORY } from './packs';
 
-export interface CatalogueOptions {
+interface CatalogueOptions {
   readonly factsDirectory: string;
   readonly indexPath: string;
 }

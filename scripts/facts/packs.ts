@@ -11,7 +11,7 @@ import { formatViolation, getPackFileName, type Violation } from './violation';
 
 export const DEFAULT_FACTS_DIRECTORY = 'assets/facts';
 
-export interface ParsedPacks {
+interface ParsedPacks {
   /** The records that match the schema. */
   readonly facts: readonly Fact[];
   readonly violations: readonly Violation[];

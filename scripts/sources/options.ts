@@ -26,7 +26,7 @@ export interface FactFilter {
   readonly factIds: readonly string[];
 }
 
-export interface VerifyOptions extends FactFilter, HttpOptions {
+interface VerifyOptions extends FactFilter, HttpOptions {
   readonly factsDirectory: string;
   readonly snapshotsDirectory?: string;
   readonly shouldUpdate: boolean;

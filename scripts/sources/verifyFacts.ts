@@ -7,7 +7,7 @@ import type { LoadFailure, PageLoader, PageResult } from './page';
 
 export type FailureKind = LoadFailure['kind'] | 'changedPage' | 'copiedRun';
 
-export interface Failure {
+interface Failure {
   readonly kind: FailureKind;
   readonly field: keyof Fact;
   readonly message: string;

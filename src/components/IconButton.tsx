@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface RoundButtonProps extends Omit<TouchableProps, 'style'> {
+interface RoundButtonProps extends Omit<TouchableProps, 'style'> {
   /** Leaves out the circle around the icon. */
   readonly isPlain?: boolean;
 }

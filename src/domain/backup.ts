@@ -20,12 +20,12 @@ const backupSchema = v.object({
   data: serializedUserDataSchema,
 });
 
-export interface Backup {
+interface Backup {
   readonly exportedAt: string;
   readonly data: UserData;
 }
 
-export type BackupError =
+type BackupError =
   | 'unreadable'
   | 'tooLarge'
   | 'empty'

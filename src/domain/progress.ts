@@ -38,7 +38,7 @@ export interface TopicProgress {
 
 export type ActivityLevel = 'none' | 'partial' | 'completed';
 
-export interface DayActivity {
+interface DayActivity {
   readonly date: LocalDate;
   readonly level: ActivityLevel;
 }

@@ -14,7 +14,7 @@ export const LOCALES = [
   'tr',
   'zh',
 ] as const;
-export const THEME_SETTINGS = ['paper', 'ink', 'system'] as const;
+const THEME_SETTINGS = ['paper', 'ink', 'system'] as const;
 export const MIN_SPEECH_RATE = 0.5;
 export const MAX_SPEECH_RATE = 1.5;
 
@@ -30,7 +30,6 @@ export const settingsSchema = v.object({
 });
 
 export type Locale = (typeof LOCALES)[number];
-export type ThemeSetting = (typeof THEME_SETTINGS)[number];
 export type Settings = Readonly<v.InferOutput<typeof settingsSchema>>;
 
 /** `languageCodes` are the phone's languages, in order of preference. */

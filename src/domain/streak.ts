@@ -3,7 +3,7 @@ import { getEpochDay, type LocalDate } from './localDate';
 
 const STREAK_MILESTONES = [7, 30, 100, 365] as const;
 
-export type StreakMilestone = (typeof STREAK_MILESTONES)[number];
+type StreakMilestone = (typeof STREAK_MILESTONES)[number];
 
 export interface Streak {
   readonly current: number;

@@ -15,12 +15,12 @@ export type DraftField = (typeof DRAFT_FIELDS)[number];
 /** The editor's text fields, as typed. */
 export type UserFactDraft = Readonly<Record<DraftField, string>>;
 
-export type DraftError =
+type DraftError =
   | { readonly code: 'tooShort' | 'tooLong'; readonly limit: number }
   | { readonly code: 'unsupportedScheme'; readonly scheme: string }
   | { readonly code: 'invalidUrl' | 'required' | 'equalsAnswer' | 'equalsDistractor' };
 
-export type DraftErrors = Readonly<Record<DraftField, DraftError | undefined>>;
+type DraftErrors = Readonly<Record<DraftField, DraftError | undefined>>;
 
 export function createDraft(fact?: UserFact): UserFactDraft {
   return {
@@ -71,12 +71,7 @@ function validateQuizField(
 
 /** Accents are kept, because a question may ask for a spelling. */
 function normalizeChoice(choice: string): string {
-  return choice
-    .normalize('NFC')
-    .replace(/İ/g, 'i')
-    .toLowerCase()
-
-    .replace(/’/g, "'");
+  return choice.normalize('NFC').replace(/İ/g, 'i').toLowerCase().replace(/’/g, "'");
 }
 
 function validateChoice(draft: UserFactDraft, field: ChoiceField): DraftError | undefined {

@@ -22,7 +22,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { readonly status: 'purchased'; readonly entitlement: Entitlement }
   | { readonly status: 'cancelled' | 'timedOut' };
 
@@ -74,7 +74,7 @@ export interface Sharing {
   shareImage(view: View): Promise<void>;
 }
 
-export interface MailMessage {
+interface MailMessage {
   readonly recipient: string;
   readonly subject: string;
   readonly body: string;
@@ -88,7 +88,7 @@ export interface Mail {
   compose(message: MailMessage): Promise<MailResult>;
 }
 
-export interface PickedFile {
+interface PickedFile {
   readonly byteCount: number;
   readText(): Promise<string>;
 }

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { type Colors, INK_COLORS, PAPER_COLORS } from './colors';
 
-export interface Theme {
+interface Theme {
   readonly colorScheme: 'light' | 'dark';
   readonly colors: Colors;
 }

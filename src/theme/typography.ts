@@ -43,7 +43,7 @@ const LONG_FACT_LENGTH = 130;
 
 export type TextVariant = keyof typeof TYPE_STYLES;
 
-export interface FontStyle {
+interface FontStyle {
   readonly fontSize: number;
   readonly lineHeight: number;
   readonly fontFamily?: string;

@@ -12,8 +12,5 @@ export function createFakeClock() {
       timeZone = zone;
       now = fromZonedTime(dateTime, zone);
     },
-    advanceTime(durationMs: number) {
-      now = new Date(now.getTime() + durationMs);
-    },
   };
 }

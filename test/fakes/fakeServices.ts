@@ -25,14 +25,12 @@ function createFakeSystem() {
   };
 }
 
-/** An utterance lasts until `stop` or `endUtterance`. */
+/** An utterance lasts until `stop`. */
 function createFakeSpeech() {
   let resolveUtterance: (() => void) | undefined;
-  const endUtterance = () => resolveUtterance?.();
   return {
     speak: jest.fn(() => new Promise<void>((resolve) => (resolveUtterance = resolve))),
-    stop: jest.fn(endUtterance),
-    endUtterance,
+    stop: jest.fn(() => resolveUtterance?.()),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../services/types';
 
-export interface WriteQueue {
+interface WriteQueue {
   /** Queues `value`, or a removal if it is null. It replaces any value still queued for `key`. */
   enqueue(key: string, value: string | null): void;
   /** Attempts every queued write, and resolves when done. Failed writes stay queued. */
