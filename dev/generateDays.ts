@@ -3,13 +3,14 @@ import {
   CORRECT_CHOICE,
   type DayRecord,
   type DayRecords,
+  isAnsweredCorrectly,
   type QuizItem,
   type ReadEvent,
 } from '../src/domain/dayRecord';
 import type { Catalogue } from '../src/domain/fact';
 import { addLocalDays, type LocalDate } from '../src/domain/localDate';
 import { selectQuizFactIds } from '../src/domain/quizSelection';
-import { createQuizItems, isAnsweredCorrectly } from '../src/domain/quizSession';
+import { createQuizItems } from '../src/domain/quizSession';
 import type { RandomGenerator } from '../src/domain/random';
 import { createReviewItems, gradeReviewItem, type ReviewItem } from '../src/domain/review';
 import { createDefaultTopics } from '../src/domain/topics';

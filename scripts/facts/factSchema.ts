@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import type { Fact } from '../../src/domain/fact';
 import { localDateSchema } from '../../src/domain/localDate';
 import { isWebUrl } from '../../src/domain/sourceUrl';
+import { createTextSchema } from '../../src/domain/text';
 import type { TopicId } from '../../src/domain/topics';
-import { createTextSchema, MAX_LENGTHS } from '../../src/domain/userFact';
+import { MAX_LENGTHS } from '../../src/domain/userFact';
 
 export const ID_PREFIXES: Readonly<Record<TopicId, string>> = {
   space: 'spc',

@@ -9,14 +9,7 @@ import {
   YESTERDAY,
 } from '../../test/factories';
 import { createSeededRandom } from '../../test/fakes/seededRandom';
-import {
-  filterReadAheadFacts,
-  getActiveDate,
-  getDailyCards,
-  getSearchableFacts,
-  isReadAheadFact,
-  resolveDailySet,
-} from './dailySet';
+import { getActiveDate, getDailyCards, recordReadEvent, resolveDailySet } from './dailySet';
 
 const NOW = '2027-01-10T08:00:00.000Z';
 const SPACE_IDS = ['space-1', 'space-2', 'space-3', 'space-4'];
@@ -154,29 +147,18 @@ describe('getDailyCards', () => {
   });
 });
 
-describe('facts outside the daily set', () => {
-  const facts = createFacts(4, ['space']);
-  const state = createDomainState({
-    facts: [...facts, createFact({ id: 'retired', retired: true })],
-    days: [
-      createDay(YESTERDAY, ['space-1']),
-      createDay(TODAY, ['space-2', 'space-3'], { readCount: 1 }),
-    ],
-  });
+describe('recordReadEvent', () => {
+  it.each([
+    ['completes the day with the last unread card', 4, 'ocean-1', 'daily', true],
+    ['does not complete the day while another card is unread', 3, 'space-4', 'daily', false],
+    ['does not complete the day with a fact outside the set', 4, 'food-1', 'explore', false],
+  ])('%s', (_, readCount, factId, via, expectedCompleted) => {
+    const state = createDomainState({ days: [createDay(TODAY, SET_IDS, { readCount })] });
+    const event = { factId, readAt: NOW, via };
 
-  it("excludes read facts and today's cards from reading ahead", () => {
-    expect(getIds(filterReadAheadFacts(state, facts))).toEqual(['space-4']);
-  });
+    const day = recordReadEvent(state, event);
 
-  it('counts only an unread catalogue fact outside the set as a read-ahead fact', () => {
-    const readAheadFacts = [...facts, createUserFact()].filter((fact) =>
-      isReadAheadFact(state, fact),
-    );
-
-    expect(getIds(readAheadFacts)).toEqual(['space-4']);
-  });
-
-  it("excludes retired facts and today's unread cards from the catalogue search", () => {
-    expect(getIds(getSearchableFacts(state))).toEqual(['space-1', 'space-2', 'space-4']);
+    expect(day.dailySet.completed).toBe(expectedCompleted);
+    expect(day.readEvents.slice(readCount)).toEqual([event]);
   });
 });

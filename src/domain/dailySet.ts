@@ -1,15 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { pickDailyFactIds, type PoolState } from './dailyPick';
-import type { DailySet, DayRecord, DayRecords } from './dayRecord';
 import {
-  type AnyFact,
-  type Fact,
-  type FactSources,
-  findFacts,
-  isRetired,
-  isUserFact,
-} from './fact';
+  type DailySet,
+  type DayRecord,
+  type DayRecords,
+  getDayRecord,
+  type ReadEvent,
+} from './dayRecord';
+import { type AnyFact, type FactSources, findFacts, isRetired } from './fact';
 import { addLocalDays, getLocalDate, type LocalDate } from './localDate';
 import type { RandomGenerator } from './random';
 import { getVisibleTopicIds } from './topics';
@@ -76,19 +75,11 @@ export function resolveDailySet(
   return { factIds, drawnAt: now.toISOString(), completed: wasCompleted || isPoolExhausted };
 }
 
-/** The `facts` that Pro can read ahead: unread, and not among today's cards. */
-export function filterReadAheadFacts(state: ReadingState, facts: readonly Fact[]): Fact[] {
-  const { readFactIds } = state;
-  const dailyFactIds = state.days.get(state.today)?.dailySet?.factIds ?? [];
-  return facts.filter((fact) => !readFactIds.has(fact.id) && !dailyFactIds.includes(fact.id));
-}
-
-export function isReadAheadFact(state: ReadingState, fact: AnyFact): boolean {
-  return !isUserFact(fact) && filterReadAheadFacts(state, [fact]).length > 0;
-}
-
-/** What a search of the whole catalogue covers: every active fact but today's unread cards. */
-export function getSearchableFacts(state: ReadingState): Fact[] {
+/** Today's record with `event` appended. Reading the last unread card completes the day. */
+export function recordReadEvent(state: ReadingState, event: ReadEvent): DayRecord {
+  const day = getDayRecord(state.days, state.today);
   const { unread } = getDailyCards(state);
-  return state.catalogue.activeFacts.filter((fact) => !unread.includes(fact));
+  const isLastCard = unread.length === 1 && unread[0]?.id === event.factId;
+  const dailySet = day.dailySet && isLastCard ? { ...day.dailySet, completed: true } : day.dailySet;
+  return { ...day, dailySet, readEvents: [...day.readEvents, event] };
 }

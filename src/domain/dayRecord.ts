@@ -56,6 +56,14 @@ export function isDayCompleted(days: DayRecords, date: LocalDate): boolean {
   return days.get(date)?.dailySet?.completed ?? false;
 }
 
+export function isAnswered(item: QuizItem): boolean {
+  return item.selectedChoice !== null;
+}
+
+export function isAnsweredCorrectly(item: QuizItem): boolean {
+  return item.selectedChoice === CORRECT_CHOICE;
+}
+
 /** Oldest first. */
 export function sortDays(days: DayRecords): DayRecord[] {
   return [...days.values()].sort((first, second) => compareStrings(first.date, second.date));

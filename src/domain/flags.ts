@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Catalogue } from './fact';
 import { timestampSchema } from './localDate';
-import { createTextSchema } from './userFact';
+import { createTextSchema } from './text';
 
 export const FLAG_REASONS = ['wrongFact', 'brokenLink', 'outdated', 'other'] as const;
 export const MAX_FLAG_NOTE_LENGTH = 500;

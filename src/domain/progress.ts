@@ -1,15 +1,15 @@
 import type { ReadingState } from './dailySet';
 import {
   collectReadFactIds,
-  CORRECT_CHOICE,
   type DayRecords,
+  isAnswered,
+  isAnsweredCorrectly,
   isDayCompleted,
   type QuizItem,
 } from './dayRecord';
 import { type Catalogue, type FactSources, findFact, isQuizFact } from './fact';
 import { addLocalDays, getWeekdayIndex, type LocalDate } from './localDate';
 import type { ReviewState } from './quizSelection';
-import { isAnswered } from './quizSession';
 import { MASTERED_BOX } from './review';
 import type { TopicId } from './topics';
 import type { UserData } from './userData';
@@ -46,9 +46,9 @@ interface DayActivity {
 function computeQuizAccuracy(days: DayRecords): number | null {
   let answerCount = 0;
   let correctCount = 0;
-  const countAnswer = ({ selectedChoice }: QuizItem): void => {
-    if (selectedChoice !== null) answerCount += 1;
-    if (selectedChoice === CORRECT_CHOICE) correctCount += 1;
+  const countAnswer = (item: QuizItem): void => {
+    if (isAnswered(item)) answerCount += 1;
+    if (isAnsweredCorrectly(item)) correctCount += 1;
   };
   days.forEach((day) => day.quizSessions.forEach((session) => session.forEach(countAnswer)));
   return answerCount > 0 ? correctCount / answerCount : null;

@@ -1,8 +1,9 @@
 import { compareStrings, takeMatching } from './collections';
-import { filterReadAheadFacts, type ReadingState } from './dailySet';
+import type { ReadingState } from './dailySet';
 import { type FactSources, findFact, isQuizFact } from './fact';
 import { addLocalDays, type LocalDate } from './localDate';
 import { type RandomGenerator, sampleValues } from './random';
+import { filterReadAheadFacts } from './readAhead';
 import type { ReviewItem, ReviewItems } from './review';
 import type { TopicId } from './topics';
 

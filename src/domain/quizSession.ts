@@ -1,9 +1,9 @@
 import {
   type Choice,
   CHOICES,
-  CORRECT_CHOICE,
   type DayRecord,
   type DayRecords,
+  isAnswered,
   type QuizItem,
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
@@ -41,14 +41,6 @@ export function getQuizQuestions(sources: FactSources, items: readonly QuizItem[
 
 export function getChoiceText(fact: FactQuestion, choice: Choice): string {
   return [fact.answer, ...fact.distractors][choice] ?? '';
-}
-
-export function isAnswered(item: QuizItem): boolean {
-  return item.selectedChoice !== null;
-}
-
-export function isAnsweredCorrectly(item: QuizItem): boolean {
-  return item.selectedChoice === CORRECT_CHOICE;
 }
 
 /**

@@ -1,4 +1,10 @@
-import { CORRECT_CHOICE, type DayRecords, getElapsedDays, type ReadEvent } from './dayRecord';
+import {
+  type DayRecords,
+  getElapsedDays,
+  isAnswered,
+  isAnsweredCorrectly,
+  type ReadEvent,
+} from './dayRecord';
 import { addLocalDays, type LocalDate } from './localDate';
 
 const INTERVAL_DAYS_BY_BOX = [1, 3, 7, 21, 60, 120] as const;
@@ -40,10 +46,10 @@ export function buildReviewItems(days: DayRecords, today: LocalDate): ReviewItem
   const items = new Map<string, ReviewItem>();
   for (const { date, readEvents, quizSessions } of getElapsedDays(days, today)) {
     createReviewItems(readEvents, date).forEach((item) => items.set(item.factId, item));
-    for (const { factId, selectedChoice } of quizSessions.flat()) {
-      const item = items.get(factId);
-      if (item && selectedChoice !== null) {
-        items.set(factId, gradeReviewItem(item, selectedChoice === CORRECT_CHOICE, date));
+    for (const quizItem of quizSessions.flat()) {
+      const item = items.get(quizItem.factId);
+      if (item && isAnswered(quizItem)) {
+        items.set(item.factId, gradeReviewItem(item, isAnsweredCorrectly(quizItem), date));
       }
     }
   }

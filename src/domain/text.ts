@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** Characters that Unicode decomposition leaves alone, with what people type for them. */
 const CHARACTER_FOLDS: Readonly<Record<string, string>> = {
   '‘': "'",
@@ -58,6 +60,16 @@ export function needsSystemFont(text: string): boolean {
 
 export function countCodePoints(text: string): number {
   return [...text].length;
+}
+
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(
+      (text) => countCodePoints(text) <= maxLength,
+      `Expected at most ${maxLength} code points`,
+    ),
+  );
 }
 
 /** `rtl` if a Hebrew or Arabic letter precedes every Latin letter, as it can in a user fact. */

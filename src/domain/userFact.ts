@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { timestampSchema } from './localDate';
 import { isWebUrl } from './sourceUrl';
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 import { topicIdSchema } from './topics';
 
 /** Lengths are in code points. */
@@ -14,16 +14,6 @@ export const MAX_LENGTHS = {
   question: 140,
   choice: 60,
 } as const;
-
-export function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.check(
-      (text) => countCodePoints(text) <= maxLength,
-      `Expected at most ${maxLength} code points`,
-    ),
-  );
-}
 
 const choiceSchema = createTextSchema(MAX_LENGTHS.choice);
 

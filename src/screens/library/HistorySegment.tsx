@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filterReadAheadFacts } from '../../domain/dailySet';
 import { groupHistory, searchHistory } from '../../domain/history';
+import { filterReadAheadFacts } from '../../domain/readAhead';
 import { openToday } from '../../hooks/navigation';
 import { useReadingState } from '../../hooks/useReadingState';
 import { EmptySegment } from './EmptySegment';

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProBanner } from '../../components/ProBanner';
-import { getSearchableFacts } from '../../domain/dailySet';
+import { getSearchableFacts } from '../../domain/readAhead';
 import { FREE_SAVE_LIMIT, getSavedFacts } from '../../domain/saves';
 import { searchFacts } from '../../domain/search';
 import { openToday } from '../../hooks/navigation';

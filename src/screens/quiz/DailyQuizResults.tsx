@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { isAnsweredCorrectly } from '../../domain/dayRecord';
 import { addLocalDays } from '../../domain/localDate';
 import { countNextQuizItems, QUIZ_LENGTH } from '../../domain/quizSelection';
-import { isAnsweredCorrectly, type QuizQuestion } from '../../domain/quizSession';
+import type { QuizQuestion } from '../../domain/quizSession';
 import { openToday } from '../../hooks/navigation';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useAppState, useStateSlice } from '../../store/StoreContext';

@@ -10,13 +10,13 @@ import { TapGuard } from '../../components/TapGuard';
 import { TopicSurface } from '../../components/TopicSurface';
 import { useFactLanguage } from '../../components/useFactLanguage';
 import { useScreenReaderFocus } from '../../components/useScreenReaderFocus';
-import { type Choice, CORRECT_CHOICE } from '../../domain/dayRecord';
 import {
-  getChoiceText,
+  type Choice,
+  CORRECT_CHOICE,
   isAnswered,
   isAnsweredCorrectly,
-  type QuizQuestion,
-} from '../../domain/quizSession';
+} from '../../domain/dayRecord';
+import { getChoiceText, type QuizQuestion } from '../../domain/quizSession';
 import { SPACING } from '../../theme/tokens';
 import { type AnswerResult, QuizChoice } from './QuizChoice';
 import { QuizFeedback } from './QuizFeedback';

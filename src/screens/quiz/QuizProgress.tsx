@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../components/layout';
-import type { QuizItem } from '../../domain/dayRecord';
-import { isAnswered, isAnsweredCorrectly } from '../../domain/quizSession';
+import { isAnswered, isAnsweredCorrectly, type QuizItem } from '../../domain/dayRecord';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 import { RADII, SPACING } from '../../theme/tokens';

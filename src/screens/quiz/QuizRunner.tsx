@@ -7,13 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Page } from '../../components/Page';
 import { Screen, ScreenFooter } from '../../components/Screen';
-import { type Choice, CORRECT_CHOICE, type QuizItem } from '../../domain/dayRecord';
-import {
-  getQuizQuestions,
-  isAnswered,
-  type QuizQuestion,
-  selectChoice,
-} from '../../domain/quizSession';
+import { type Choice, CORRECT_CHOICE, isAnswered, type QuizItem } from '../../domain/dayRecord';
+import { getQuizQuestions, type QuizQuestion, selectChoice } from '../../domain/quizSession';
 import { goBack, openToday } from '../../hooks/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { useStateSlice } from '../../store/StoreContext';

@@ -8,7 +8,7 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
-import { getSearchableFacts } from '../../domain/dailySet';
+import { getSearchableFacts } from '../../domain/readAhead';
 import { parseQuery, searchFacts } from '../../domain/search';
 import { goBack } from '../../hooks/navigation';
 import { useReadingState } from '../../hooks/useReadingState';

@@ -1,5 +1,6 @@
+import { isAnswered } from '../../domain/dayRecord';
 import { countNextQuizItems, QUIZ_LENGTH } from '../../domain/quizSelection';
-import { findUnfinishedSession, isAnswered } from '../../domain/quizSession';
+import { findUnfinishedSession } from '../../domain/quizSession';
 import type { AppState } from '../../store/appState';
 import { useAppState } from '../../store/StoreContext';
 

@@ -8,8 +8,8 @@ import {
   readCards,
   takeQuiz,
 } from '../../../test/storeFlows';
-import { filterReadAheadFacts } from '../../domain/dailySet';
 import { selectPracticeFactIds } from '../../domain/quizSelection';
+import { filterReadAheadFacts } from '../../domain/readAhead';
 import { readFact, refreshDailySet } from './day';
 import { completeOnboarding } from './settings';
 import { setTopicHidden } from './topics';

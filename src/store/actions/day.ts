@@ -1,5 +1,5 @@
 import { withEntry } from '../../domain/collections';
-import { getActiveDate, getDailyCards, resolveDailySet } from '../../domain/dailySet';
+import { getActiveDate, recordReadEvent, resolveDailySet } from '../../domain/dailySet';
 import {
   type DayRecord,
   getDayRecord,
@@ -43,26 +43,16 @@ export function refreshDate(store: AppStore): void {
   refreshDailySet(store);
 }
 
-/** Records the first reading of a fact. Reading the last unread card completes the day. */
+/** Records the first reading of a fact. A later reading has no effect. */
 export function readFact(store: AppStore, factId: string, via: ReadEvent['via']): void {
   const state = store.getState();
   if (state.readFactIds.has(factId)) return;
 
   const event = { factId, readAt: store.services.clock.getNow().toISOString(), via };
-  const day = getDayRecord(state.days, state.today);
-  const { unread } = getDailyCards(state);
-  const isLastCard = unread.length === 1 && unread[0]?.id === factId;
-  const dailySet = day.dailySet && isLastCard ? { ...day.dailySet, completed: true } : day.dailySet;
   const [reviewItem] = createReviewItems([event], state.today);
 
-  commitDay(
-    store,
-    { ...day, dailySet, readEvents: [...day.readEvents, event] },
-    {
-      readFactIds: new Set(state.readFactIds).add(factId),
-      reviewItems: reviewItem
-        ? withEntry(state.reviewItems, factId, reviewItem)
-        : state.reviewItems,
-    },
-  );
+  commitDay(store, recordReadEvent(state, event), {
+    readFactIds: new Set(state.readFactIds).add(factId),
+    reviewItems: reviewItem ? withEntry(state.reviewItems, factId, reviewItem) : state.reviewItems,
+  });
 }
