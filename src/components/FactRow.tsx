@@ -6,13 +6,13 @@ import { getFactEmoji } from '../catalogue/getFactEmoji';
 import { type AnyFact, isRetired } from '../domain/fact';
 import { highlightTerms } from '../domain/highlight';
 import { SIZES, SPACING } from '../theme/tokens';
-import { useSurfaceStyle } from './Card';
 import { FactText, Highlights } from './FactText';
 import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 import { useFactLanguage } from './useFactLanguage';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
 interface FactRowProps {
   readonly fact: AnyFact;

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { INTERFACE_EMOJI } from '../catalogue/interfaceEmoji';
 import { useTheme } from '../theme/ThemeContext';
-import { useSurfaceStyle } from './Card';
 import { Illustration } from './Illustration';
 import { LinkRow, type ListRowProps } from './ListRow';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
 export function ProBanner(props: ListRowProps): ReactNode {
   const { colors } = useTheme();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/tokens';
-import { useSurfaceStyle } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { TextInput } from './TextInput';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
 interface SearchFieldProps {
   readonly label: string;

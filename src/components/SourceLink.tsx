@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useLanguage } from '../i18n/LanguageProvider';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { FactText } from './FactText';
+import { getPublisherName } from './getPublisherName';
 import { Icon } from './Icon';
 import { layout, useHasLargeText, useIsCompact } from './layout';
 import { Text } from './Text';
@@ -16,10 +16,6 @@ import { Touchable } from './Touchable';
 
 /** A longer title gets a line of its own, above the checked date. */
 const MAX_INLINE_TITLE_LENGTH = 14;
-
-export function getPublisherName(fact: AnyFact, t: TFunction): string {
-  return isUserFact(fact) ? t('fact.userPublisher') : fact.publisher;
-}
 
 interface SourceLinkProps {
   readonly fact: AnyFact;

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { cleanInput, countCodePoints } from '../domain/text';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
-import { useSurfaceStyle } from './Card';
 import { layout } from './layout';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
 export interface TextFieldProps extends TextInputProps {
   readonly error?: string;

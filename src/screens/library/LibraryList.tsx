@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoResults } from '../../components/NoResults';
 import { ProBanner } from '../../components/ProBanner';
 import { SearchField } from '../../components/SearchField';
 import type { Fact } from '../../domain/fact';
 import { parseQuery, searchFacts } from '../../domain/search';
 import { useReadingState } from '../../hooks/useReadingState';
 import { useAppState } from '../../store/StoreContext';
-import { NoResults } from '../search/NoResults';
 import { FactList, type FactListItem } from './FactList';
 
 export interface QueryProps {

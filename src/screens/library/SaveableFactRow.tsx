@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FactRow } from '../../components/FactRow';
+import { getPublisherName } from '../../components/getPublisherName';
 import { SaveButton } from '../../components/SaveButton';
-import { getPublisherName } from '../../components/SourceLink';
 import type { AnyFact } from '../../domain/fact';
 import { openFact } from '../../hooks/navigation';
 import { useSaveToggle } from '../../hooks/useSaveToggle';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
-import { FeatureList } from '../../components/FeatureList';
 import { Heading } from '../../components/Heading';
 import { HeroIllustration } from '../../components/HeroIllustration';
 import { useIsTablet } from '../../components/layout';
@@ -32,21 +31,6 @@ export function PaywallPitch({ reason }: { readonly reason: PaywallReason }): Re
         {t(isUnverified ? 'subscription.unverified' : `paywall.reasons.${reason}`)}
       </Heading>
     </View>
-  );
-}
-
-export function ProFeatures(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FeatureList
-      iconColor="proText"
-      features={[
-        { icon: 'bookOpen', label: t('paywall.features.explore') },
-        { icon: 'target', label: t('paywall.features.practice') },
-        { icon: 'search', label: t('search.everyFact') },
-        { icon: 'bookmark', label: t('paywall.features.saves') },
-      ]}
-    />
   );
 }
 

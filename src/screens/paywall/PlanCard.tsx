@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSurfaceStyle } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useHasLargeText } from '../../components/layout';
 import { Overline } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSurfaceStyle } from '../../components/useSurfaceStyle';
 import { getWeeklyPrice, type Product } from '../../domain/products';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useTheme } from '../../theme/ThemeContext';

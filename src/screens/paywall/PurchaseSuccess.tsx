@@ -12,7 +12,7 @@ import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { requestNotificationPermission } from '../../store/actions/settings';
 import { useAppState, useAppStore } from '../../store/StoreContext';
 import { SPACING } from '../../theme/tokens';
-import { ProFeatures } from './PaywallPitch';
+import { ProFeatures } from './ProFeatures';
 
 export function PurchaseSuccess({ onContinue }: { readonly onContinue: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSurfaceStyle } from '../../components/Card';
 import { FactText } from '../../components/FactText';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
+import { useSurfaceStyle } from '../../components/useSurfaceStyle';
 import { getTextDirection } from '../../domain/text';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useTheme } from '../../theme/ThemeContext';

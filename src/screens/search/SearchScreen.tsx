@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
 import { EmptyState } from '../../components/EmptyState';
 import { NavigationHeader } from '../../components/NavigationHeader';
+import { NoResults } from '../../components/NoResults';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -15,7 +16,6 @@ import { useReadingState } from '../../hooks/useReadingState';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { FactList } from '../library/FactList';
 import { ProGate } from '../paywall/ProGate';
-import { NoResults } from './NoResults';
 
 function CatalogueSearch(): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSurfaceStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSurfaceStyle } from '../../components/useSurfaceStyle';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useAppState } from '../../store/StoreContext';
 import { RADII, SPACING } from '../../theme/tokens';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INTERFACE_EMOJI } from '../../catalogue/interfaceEmoji';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { INTERFACE_EMOJI } from '../catalogue/interfaceEmoji';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
 export function NoResults({ onClear }: { readonly onClear: () => void }): ReactNode {
   const { t } = useTranslation();
