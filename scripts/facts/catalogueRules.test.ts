@@ -1,5 +1,6 @@
 import { createCatalogue } from '../../src/domain/fact';
 import { TOPIC_IDS } from '../../src/domain/topics';
+import { createFact, createFacts } from '../shared/testFixtures';
 import {
   checkCatalogueSize,
   checkCitationCounts,
@@ -7,7 +8,6 @@ import {
   checkPublisherSpellings,
   checkUniqueIds,
 } from './catalogueRules';
-import { createFact, createFacts } from './testFixtures';
 
 it('reports a repeated id', () => {
   const facts = [createFact(), createFact({ id: 'spc-0002' }), createFact()];

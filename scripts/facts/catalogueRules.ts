@@ -1,14 +1,14 @@
 import type { Catalogue, Fact } from '../../src/domain/fact';
 import { TOPIC_IDS } from '../../src/domain/topics';
-import { groupBy } from './groupBy';
+import { groupBy } from '../shared/groupBy';
 import {
   ALL_PACKS_FILE_NAME,
   createViolation,
   formatPercentage,
   getPackFileName,
   type Violation,
-} from './violation';
-import { splitWords } from './words';
+} from '../shared/violation';
+import { splitWords } from '../shared/words';
 
 /** 370 days of five facts. */
 const MIN_FACT_COUNT = 1850;

@@ -1,5 +1,5 @@
+import { createFact } from '../shared/testFixtures';
 import { checkActiveFact } from './factRules';
-import { createFact } from './testFixtures';
 
 const TODAY = '2027-01-10';
 

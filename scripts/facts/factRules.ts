@@ -2,8 +2,8 @@ import type { Fact } from '../../src/domain/fact';
 import type { LocalDate } from '../../src/domain/localDate';
 import { countCodePoints } from '../../src/domain/text';
 import { MAX_LENGTHS } from '../../src/domain/userFact';
-import { createViolation, type Violation } from './violation';
-import { containsWholeWords, normalizeText } from './words';
+import { createViolation, type Violation } from '../shared/violation';
+import { containsWholeWords, normalizeText } from '../shared/words';
 
 const FORBIDDEN_TEXT_PATTERN = /!|\bdid you know\b/i;
 const MAX_CHOICE_LENGTH = 40;

@@ -1,7 +1,7 @@
 import { createCatalogue } from '../../src/domain/fact';
+import { createFacts } from '../shared/testFixtures';
+import { formatViolation } from '../shared/violation';
 import { checkGuessingStrategies, parseNumericValue } from './guessingStrategies';
-import { createFacts } from './testFixtures';
-import { formatViolation } from './violation';
 
 const CHOICES_BY_LENGTH = ['aaaa', 'bbb', 'cc', 'd'];
 const EQUAL_LENGTH_CHOICES = ['a', 'b', 'c', 'd'];

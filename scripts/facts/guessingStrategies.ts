@@ -6,7 +6,7 @@ import {
   formatPercentage,
   getPackFileName,
   type Violation,
-} from './violation';
+} from '../shared/violation';
 
 const MAX_STRATEGY_SCORE = 0.35;
 /** Absorbs the floating-point error of summing thirds. */

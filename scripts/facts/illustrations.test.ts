@@ -1,6 +1,6 @@
 import { INTERFACE_EMOJI, TOPIC_EMOJI } from '../../src/catalogue/interfaceEmoji';
+import { createFact, createFacts } from '../shared/testFixtures';
 import { checkIllustrations, renderIllustrationIndex } from './illustrations';
-import { createFact, createFacts } from './testFixtures';
 
 it.each(['🐙', '☀️', '🧑‍🚀'])('accepts %s', (illustrationEmoji) => {
   expect(checkIllustrations([createFact({ illustrationEmoji })])).toEqual([]);

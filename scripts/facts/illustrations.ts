@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { INTERFACE_EMOJI, TOPIC_EMOJI } from '../../src/catalogue/interfaceEmoji';
 import type { Fact } from '../../src/domain/fact';
-import { ALL_PACKS_FILE_NAME, createViolation, type Violation } from './violation';
+import { ALL_PACKS_FILE_NAME, createViolation, type Violation } from '../shared/violation';
 
 export const DEFAULT_INDEX_PATH = 'src/catalogue/illustrationIndex.ts';
 

@@ -1,4 +1,4 @@
-import { runCli } from './cli';
+import { runCli } from '../shared/cli';
 import { runIllustrationsCommand } from './illustrationsCommand';
 
 void runCli(runIllustrationsCommand);

@@ -1,8 +1,13 @@
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import {
+  createFact,
+  createFakeLogger,
+  createTempDirectory,
+  writePacks,
+} from '../shared/testFixtures';
 import { runIllustrationsCommand } from './illustrationsCommand';
-import { createFact, createFakeLogger, createTempDirectory, writePacks } from './testFixtures';
 
 let factsDirectory;
 let indexPath;

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
-import type { Logger } from './cli';
+import type { Logger } from '../shared/cli';
+import { readFacts } from '../shared/packs';
+import { formatViolation } from '../shared/violation';
 import { checkIllustrations, renderIllustrationIndex } from './illustrations';
 import { parseCatalogueOptions } from './options';
-import { readFacts } from './packs';
-import { formatViolation } from './violation';
 
 export function runIllustrationsCommand(args: string[], logger: Logger): number {
   const { factsDirectory, indexPath } = parseCatalogueOptions(args);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { createFacts } from '../shared/testFixtures';
 import { checkNearDuplicates } from './nearDuplicates';
-import { createFacts } from './testFixtures';
 
 function checkTexts(texts) {
   return checkNearDuplicates(createFacts(texts.length, (index) => ({ text: texts[index] })));

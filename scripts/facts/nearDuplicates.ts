@@ -1,6 +1,6 @@
 import type { Fact } from '../../src/domain/fact';
-import { createViolation, type Violation } from './violation';
-import { splitWords } from './words';
+import { createViolation, type Violation } from '../shared/violation';
+import { splitWords } from '../shared/words';
 
 const SIMILARITY_THRESHOLD = 0.4;
 const MIN_KEYWORD_LENGTH = 4;

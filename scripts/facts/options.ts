@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { parseDirectory } from './cli';
+import { parseDirectory } from '../shared/cli';
+import { DEFAULT_FACTS_DIRECTORY } from '../shared/packs';
 import { DEFAULT_INDEX_PATH } from './illustrations';
-import { DEFAULT_FACTS_DIRECTORY } from './packs';
 
 interface CatalogueOptions {
   readonly factsDirectory: string;

@@ -1,4 +1,4 @@
-import { runCli } from './cli';
+import { runCli } from '../shared/cli';
 import { runValidateCommand } from './validateCommand';
 
 void runCli(runValidateCommand);

@@ -2,15 +2,15 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { TOPIC_IDS } from '../../src/domain/topics';
-import { ID_PREFIXES } from './factSchema';
-import { renderIllustrationIndex } from './illustrations';
+import { ID_PREFIXES } from '../shared/factSchema';
 import {
   createFact,
   createFacts,
   createFakeLogger,
   createTempDirectory,
   writePacks,
-} from './testFixtures';
+} from '../shared/testFixtures';
+import { renderIllustrationIndex } from './illustrations';
 import { runValidateCommand } from './validateCommand';
 
 const VALID_FACTS = TOPIC_IDS.flatMap((topicId) =>

@@ -1,5 +1,8 @@
 import { createCatalogue, type Fact } from '../../src/domain/fact';
 import { getLocalDate } from '../../src/domain/localDate';
+import type { Logger } from '../shared/cli';
+import { readPacks } from '../shared/packs';
+import { formatViolation, type Violation } from '../shared/violation';
 import {
   checkCatalogueSize,
   checkCitationCounts,
@@ -7,14 +10,11 @@ import {
   checkPublisherSpellings,
   checkUniqueIds,
 } from './catalogueRules';
-import type { Logger } from './cli';
 import { checkActiveFact } from './factRules';
 import { checkGuessingStrategies } from './guessingStrategies';
 import { checkIllustrationIndex, checkIllustrations } from './illustrations';
 import { checkNearDuplicates } from './nearDuplicates';
 import { parseCatalogueOptions } from './options';
-import { readPacks } from './packs';
-import { formatViolation, type Violation } from './violation';
 
 /** UTC+14, so that a `checkedAt` of today in any time zone is not in the future. */
 const MAX_OFFSET_TIME_ZONE = 'Pacific/Kiritimati';

@@ -1,4 +1,4 @@
-import { splitWords } from '../facts/words';
+import { splitWords } from '../shared/words';
 
 const COPIED_RUN_LENGTH = 8;
 

@@ -1,4 +1,4 @@
-import { normalizeText } from '../facts/words';
+import { normalizeText } from '../shared/words';
 
 function formatTerms(terms: readonly string[]): string {
   return terms.map((term) => `"${term}"`).join(', ');

@@ -1,7 +1,7 @@
 import pThrottle from 'p-throttle';
 
 import { getLocalDate } from '../../src/domain/localDate';
-import { getErrorMessage } from '../facts/cli';
+import { getErrorMessage } from '../shared/cli';
 import { type PageLoader, type PageResult, removeFragment } from './page';
 import { decodeBody, extractHtmlParagraphs, splitParagraphs } from './pageText';
 

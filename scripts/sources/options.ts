@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { isTopicId, TOPIC_IDS, type TopicId } from '../../src/domain/topics';
-import { parseDirectory } from '../facts/cli';
-import { DEFAULT_FACTS_DIRECTORY } from '../facts/packs';
+import { parseDirectory } from '../shared/cli';
+import { DEFAULT_FACTS_DIRECTORY } from '../shared/packs';
 import type { HttpOptions } from './httpLoader';
 
 const DEFAULT_TIMEOUT_MS = 20_000;

@@ -1,5 +1,5 @@
-import type { Logger } from '../facts/cli';
-import { createViolation, formatViolation } from '../facts/violation';
+import type { Logger } from '../shared/cli';
+import { createViolation, formatViolation } from '../shared/violation';
 import type { FactResult, FailureKind, ProgressListener } from './verifyFacts';
 
 const PROGRESS_INTERVAL_MS = 2000;

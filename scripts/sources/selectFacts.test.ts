@@ -1,5 +1,5 @@
 import { createCatalogue } from '../../src/domain/fact';
-import { createFact } from '../facts/testFixtures';
+import { createFact } from '../shared/testFixtures';
 import { selectFacts } from './selectFacts';
 
 const CATALOGUE = createCatalogue([

@@ -1,7 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTempDirectory } from '../facts/testFixtures';
+import { createTempDirectory } from '../shared/testFixtures';
 import { createSnapshotLoader } from './snapshotLoader';
 
 const SOURCE_URL = 'https://source.invalid/venus';

@@ -1,8 +1,8 @@
 import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { readFacts } from '../facts/packs';
-import { createFact, createTempDirectory, writePacks } from '../facts/testFixtures';
+import { readFacts } from '../shared/packs';
+import { createFact, createTempDirectory, writePacks } from '../shared/testFixtures';
 import { updateCheckedAt } from './updateCheckedAt';
 
 const RESULTS = [{ fact: createFact(), failures: [], verifiedDate: '2024-05-01' }];

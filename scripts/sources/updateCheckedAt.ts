@@ -4,8 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { indexBy } from '../../src/domain/collections';
 import type { Fact } from '../../src/domain/fact';
-import { groupBy } from '../facts/groupBy';
-import { getPackFileName } from '../facts/violation';
+import { groupBy } from '../shared/groupBy';
+import { getPackFileName } from '../shared/violation';
 import type { FactResult } from './verifyFacts';
 
 /** Parses the file again, to keep its key order and any edit made while the pages loaded. */

@@ -1,4 +1,4 @@
-import { runCli } from '../facts/cli';
+import { runCli } from '../shared/cli';
 import { runVerifyCommand } from './verifyCommand';
 
 void runCli(runVerifyCommand);

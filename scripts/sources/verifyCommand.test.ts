@@ -1,14 +1,14 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { readFacts } from '../facts/packs';
+import { readFacts } from '../shared/packs';
 import {
   createFact,
   createFacts,
   createFakeLogger,
   createTempDirectory,
   writePacks,
-} from '../facts/testFixtures';
+} from '../shared/testFixtures';
 import { startTestServer } from './testServer';
 import { runVerifyCommand } from './verifyCommand';
 

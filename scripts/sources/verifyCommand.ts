@@ -1,6 +1,6 @@
 import { createCatalogue } from '../../src/domain/fact';
-import type { Logger } from '../facts/cli';
-import { readFacts } from '../facts/packs';
+import type { Logger } from '../shared/cli';
+import { readFacts } from '../shared/packs';
 import { createHttpLoader } from './httpLoader';
 import { parseVerifyOptions, USAGE } from './options';
 import { createProgressListener, formatReport } from './report';

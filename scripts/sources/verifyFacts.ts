@@ -1,6 +1,6 @@
 import type { Fact } from '../../src/domain/fact';
 import type { LocalDate } from '../../src/domain/localDate';
-import { groupBy } from '../facts/groupBy';
+import { groupBy } from '../shared/groupBy';
 import { createCopiedRunFinder } from './copiedRuns';
 import { getEvidenceError } from './evidence';
 import type { LoadFailure, PageLoader, PageResult } from './page';
