@@ -42,7 +42,7 @@ export const fakeBilling = createFakeBilling({
   getOutcome: () => getSettings().billingOutcome,
 });
 
-/** The platform's services, with the fake store and the developer panel's overrides. */
+/** The platform's services, with fake billing and the developer panel's overrides. */
 export const devServices: Services = {
   ...base,
   billing: fakeBilling,

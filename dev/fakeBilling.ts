@@ -29,7 +29,7 @@ interface Subscription {
   readonly expiresAt: string;
 }
 
-/** Adds the changes that happen in a real store, outside the app. Each one calls `onChange`. */
+/** Adds the changes that happen in an app store, outside the app. Each one calls `onChange`. */
 interface FakeBilling extends Billing {
   /** Ends the trial or the current period now, and starts a paid period. */
   renewSubscription(): Promise<void>;
@@ -40,7 +40,7 @@ interface FakeBilling extends Billing {
 interface FakeBillingOptions {
   readonly clock: Clock;
   readonly network: Network;
-  /** Holds the subscription across restarts, as a store account does. */
+  /** Holds the subscription across restarts, as an app store account does. */
   readonly storage: KeyValueStorage;
   readonly getOutcome: () => BillingOutcome;
 }
@@ -107,7 +107,7 @@ export function createFakeBilling({
     await writeSubscription({ plan, inTrial, willRenew, expiresAt, ...getChanges(plan) });
   }
 
-  /** A store account gets the trial only with its first subscription. */
+  /** An app store account gets the trial only with its first subscription. */
   async function getTrialDays(planId: PlanId): Promise<number> {
     return planId === 'weekly' && (await readSubscription()) === null ? TRIAL_DAYS : 0;
   }

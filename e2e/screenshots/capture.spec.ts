@@ -5,7 +5,7 @@ import { collectPageErrors, launchApp } from '../launchApp';
 import { DAILY_SCENES } from './dailyScenes';
 import { LIBRARY_SCENES } from './libraryScenes';
 import { PRO_SCENES } from './proScenes';
-import { createRegularUser } from './sampleData';
+import { createLongTermUserData } from './sampleData';
 import { createSceneDriver } from './sceneDriver';
 import { SETUP_SCENES } from './setupScenes';
 
@@ -23,7 +23,7 @@ const locales = process.env.LOCALES?.split(',') ?? ['en'];
 const deviceNames = process.env.DEVICES?.split(',') ?? Object.keys(DEVICES);
 
 async function captureScene(page, { sceneName, locale, deviceName }) {
-  const { data = createRegularUser(), run, ...launchOptions } = SCENES[sceneName];
+  const { data = createLongTermUserData(), run, ...launchOptions } = SCENES[sceneName];
   const { insets, ...viewport } = DEVICES[deviceName];
   await page.setViewportSize(viewport);
   const session = await page.context().newCDPSession(page);

@@ -1,7 +1,7 @@
 import { createDay, createTopics, TODAY } from '../../test/factories';
 import {
-  createRegularUser,
-  createSpaceReader,
+  createLongTermUserData,
+  createSpaceHistory,
   createTrialValues,
   LONGEST_FACT_ID,
   SPACE_FACT_IDS,
@@ -17,25 +17,25 @@ export const DAILY_SCENES = {
       days: [createDay(TODAY, [LONGEST_FACT_ID, ...SPACE_FACT_IDS.slice(0, 4)], { readCount: 0 })],
     },
   },
-  'today-menu': { run: ({ press }) => press('fact.moreActions') },
+  'today-menu': { run: ({ pressControl }) => pressControl('fact.moreActions') },
   'today-undo': {
-    async run({ press, pressRow }) {
-      await press('fact.moreActions');
+    async run({ pressControl, pressRow }) {
+      await pressControl('fact.moreActions');
       await pressRow('menu.reduce');
     },
   },
   'today-flag': {
-    async run({ press, pressRow }) {
-      await press('fact.moreActions');
+    async run({ pressControl, pressRow }) {
+      await pressControl('fact.moreActions');
       await pressRow('menu.flagCaption');
     },
   },
-  'today-share': { run: ({ press }) => press('fact.share') },
+  'today-share': { run: ({ pressControl }) => pressControl('fact.share') },
   'today-trial-ending': { storedValues: createTrialValues('2027-01-10T20:00:00.000Z') },
-  'today-done': { data: createRegularUser({ readCount: 5 }) },
-  'today-milestone': { data: createRegularUser({ readCount: 5, dayCount: 6 }) },
-  'today-short-set': { data: { ...createSpaceReader(3), topics: onlySpace } },
-  'today-exhausted': { data: { ...createSpaceReader(0), topics: onlySpace } },
+  'today-done': { data: createLongTermUserData({ readCount: 5 }) },
+  'today-milestone': { data: createLongTermUserData({ readCount: 5, dayCount: 6 }) },
+  'today-short-set': { data: { ...createSpaceHistory(3), topics: onlySpace } },
+  'today-exhausted': { data: { ...createSpaceHistory(0), topics: onlySpace } },
   'today-all-hidden': { data: { topics: createTopics([]) } },
   'quiz-question': { url: '/quiz' },
   'quiz-feedback': { url: '/quiz', run: ({ selectFirstChoice }) => selectFirstChoice() },

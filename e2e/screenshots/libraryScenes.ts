@@ -1,4 +1,4 @@
-import { createSpaceReader, SPACE_FACT_IDS, USER_FACT } from './sampleData';
+import { createSpaceHistory, SPACE_FACT_IDS, USER_FACT } from './sampleData';
 
 function openSegment(segment) {
   return ({ pressRow }) => pressRow(`library.${segment}.title`, 'tab');
@@ -7,7 +7,7 @@ function openSegment(segment) {
 function searchHistory(query) {
   return async (app) => {
     await openSegment('history')(app);
-    await app.fill('library.history.search', query);
+    await app.fillField('library.history.search', query);
   };
 }
 
@@ -21,26 +21,26 @@ export const LIBRARY_SCENES = {
   'library-user-facts-empty': { url: '/library', data: {}, run: openSegment('userFacts') },
   'library-search': { url: '/library', run: searchHistory('moon') },
   'library-search-empty': { url: '/library', run: searchHistory('zzzz') },
-  detail: { url: `/fact/${SPACE_FACT_IDS[0]}`, data: createSpaceReader(0) },
+  detail: { url: `/fact/${SPACE_FACT_IDS[0]}`, data: createSpaceHistory(0) },
   'detail-user-fact': { url: `/fact/${USER_FACT.id}` },
   editor: { url: '/editor' },
   'editor-topic': { url: '/editor', run: ({ pressRow }) => pressRow('editor.topic') },
   'editor-errors': {
     url: '/editor',
-    async run({ fill, press }) {
-      await fill('editor.fields.sourceUrl', 'ftp://example.com');
-      await press('editor.save');
+    async run({ fillField, pressControl }) {
+      await fillField('editor.fields.sourceUrl', 'ftp://example.com');
+      await pressControl('editor.save');
     },
   },
   'editor-discard': {
     url: '/editor',
-    async run({ fill, press }) {
-      await fill('editor.fields.text', USER_FACT.text);
-      await press('common.close');
+    async run({ fillField, pressControl }) {
+      await fillField('editor.fields.text', USER_FACT.text);
+      await pressControl('common.close');
     },
   },
   'editor-delete': {
     url: `/editor?factId=${USER_FACT.id}`,
-    run: ({ press }) => press('editor.delete'),
+    run: ({ pressControl }) => pressControl('editor.delete'),
   },
 };

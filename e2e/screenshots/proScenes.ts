@@ -1,4 +1,4 @@
-import { createRegularUser, createSpaceReader, createTrialValues } from './sampleData';
+import { createLongTermUserData, createSpaceHistory, createTrialValues } from './sampleData';
 
 const storedValues = createTrialValues();
 
@@ -6,8 +6,8 @@ function createPurchaseScene(billingOutcome, expectedKey) {
   return {
     url: '/paywall',
     devSettings: { billingOutcome },
-    async run({ press, waitForText }) {
-      await press('paywall.startTrial', { count: 3 });
+    async run({ pressControl, waitForText }) {
+      await pressControl('paywall.startTrial', { count: 3 });
       await waitForText(expectedKey);
     },
   };
@@ -15,7 +15,10 @@ function createPurchaseScene(billingOutcome, expectedKey) {
 
 /** The paywall and everything behind it. */
 export const PRO_SCENES = {
-  paywall: { data: createRegularUser({ saveCount: 25 }), run: ({ press }) => press('fact.save') },
+  paywall: {
+    data: createLongTermUserData({ saveCount: 25 }),
+    run: ({ pressControl }) => pressControl('fact.save'),
+  },
   'paywall-yearly': {
     url: '/topic/space',
     run: ({ pressRow }) => pressRow('paywall.plans.yearly.name', 'radio'),
@@ -28,8 +31,8 @@ export const PRO_SCENES = {
   'paywall-success': createPurchaseScene('success', 'paywall.successTitle'),
   'paywall-nothing-to-restore': {
     url: '/paywall',
-    async run({ press, waitForText }) {
-      await press('paywall.restore');
+    async run({ pressControl, waitForText }) {
+      await pressControl('paywall.restore');
       await waitForText('paywall.errors.nothingToRestore');
     },
   },
@@ -40,9 +43,9 @@ export const PRO_SCENES = {
   'topic-reader': {
     url: '/topic/ocean/read',
     storedValues,
-    run: ({ press }) => press('fact.next'),
+    run: ({ pressControl }) => pressControl('fact.next'),
   },
-  'topic-reader-end': { url: '/topic/space/read', storedValues, data: createSpaceReader(0) },
+  'topic-reader-end': { url: '/topic/space/read', storedValues, data: createSpaceHistory(0) },
   practice: {
     url: '/topic/food/practice',
     storedValues,

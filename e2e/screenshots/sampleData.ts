@@ -32,7 +32,7 @@ export const USER_FACT = createUserFact({
 });
 
 /** A user of 100 days, with `readCount` of today's cards read. */
-export function createRegularUser({
+export function createLongTermUserData({
   readCount = 1,
   saveCount = 12,
   dayCount = pastDays.length,
@@ -44,7 +44,7 @@ export function createRegularUser({
   };
 }
 
-export function createSpaceReader(unreadCount) {
+export function createSpaceHistory(unreadCount) {
   return { days: [createDay(YESTERDAY, SPACE_FACT_IDS.slice(unreadCount))] };
 }
 

@@ -1,20 +1,23 @@
 import { serializeBackup } from '../../src/domain/backup';
 import { createDefaultTopics } from '../../src/domain/topics';
 import { createFlagReport, createUserData } from '../../test/factories';
-import { createRegularUser, createTrialValues, SHORTEST_FACT_ID } from './sampleData';
+import { createLongTermUserData, createTrialValues, SHORTEST_FACT_ID } from './sampleData';
 
 const newUser = { settings: { onboarded: false } };
-const backupText = serializeBackup(createUserData(createRegularUser()), new Date('2027-01-03'));
+const backupText = serializeBackup(
+  createUserData(createLongTermUserData()),
+  new Date('2027-01-03'),
+);
 const corruptValues = { 'handful/1/days/2026-12': '[{"date":"2026-' };
 
-async function openThemeStep({ press }) {
-  await press('onboarding.start');
-  await press('onboarding.continueWithTopics', { count: 16 });
+async function openThemeStep({ pressControl }) {
+  await pressControl('onboarding.start');
+  await pressControl('onboarding.continueWithTopics', { count: 16 });
 }
 
 async function openReminderStep(app) {
   await openThemeStep(app);
-  await app.press('common.continue');
+  await app.pressControl('common.continue');
 }
 
 /** Onboarding, Settings and the error screens. */
@@ -22,8 +25,8 @@ export const SETUP_SCENES = {
   'onboarding-welcome': { data: newUser },
   'onboarding-topics': {
     data: newUser,
-    async run({ press, pressRow }) {
-      await press('onboarding.start');
+    async run({ pressControl, pressRow }) {
+      await pressControl('onboarding.start');
       await pressRow('topics.body', 'checkbox');
     },
   },
@@ -45,7 +48,7 @@ export const SETUP_SCENES = {
   'settings-theme': { url: '/settings', run: ({ pressRow }) => pressRow('themes.system') },
   'settings-language': { url: '/settings', run: ({ pressRow }) => pressRow('settings.language') },
   'settings-speech': { url: '/settings', run: ({ pressRow }) => pressRow('speech.title') },
-  'settings-erase': { url: '/settings', run: ({ press }) => press('erase.title') },
+  'settings-erase': { url: '/settings', run: ({ pressControl }) => pressControl('erase.title') },
   'settings-topics': {
     url: '/topics',
     data: {
@@ -84,11 +87,11 @@ export const SETUP_SCENES = {
   'error-corrupt': { storedValues: corruptValues },
   'error-corrupt-confirm': {
     storedValues: corruptValues,
-    run: ({ press }) => press('recovery.continue'),
+    run: ({ pressControl }) => pressControl('recovery.continue'),
   },
   'error-newer-version': { storedValues: { 'handful/manifest': '{"version":2}' } },
   'error-write': {
     devSettings: { areWritesFailing: true },
-    run: ({ press }) => press('fact.next'),
+    run: ({ pressControl }) => pressControl('fact.next'),
   },
 };

@@ -9,7 +9,7 @@ export const entitlementSchema = v.object({
   pro: v.boolean(),
   plan: v.picklist(['weekly', 'yearly', 'none']),
   inTrial: v.boolean(),
-  /** False once the user has cancelled in the store. */
+  /** False once the user has cancelled in the app store. */
   willRenew: v.boolean(),
   trialEndsAt: v.nullable(timestampSchema),
   expiresAt: v.nullable(timestampSchema),
@@ -30,7 +30,7 @@ export function createFreeEntitlement(now: Date): Entitlement {
   };
 }
 
-/** True for three days after `expiresAt`, unless the store has answered since `expiresAt`. */
+/** True for three days after `expiresAt`, unless the app store has answered since `expiresAt`. */
 export function isInGracePeriod(
   { pro, expiresAt, lastVerifiedAt }: Entitlement,
   now: Date,

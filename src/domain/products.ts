@@ -16,7 +16,10 @@ export function getWeeklyPrice(product: Product): number {
   return product.planId === 'yearly' ? product.price / WEEKS_PER_YEAR : product.price;
 }
 
-/** The fraction that `product` saves on the dearest of `products`, rounded down to a whole percent. */
+/**
+ * The fraction that `product` saves on the most expensive of `products`, rounded down to a whole
+ * percent.
+ */
 export function computeSaving(product: Product, products: readonly Product[]): number {
   const highestWeeklyPrice = Math.max(...products.map(getWeeklyPrice));
   const percent = 100 * (1 - getWeeklyPrice(product) / highestWeeklyPrice);

@@ -36,7 +36,7 @@ describe('daily quiz', () => {
   it.each([
     { title: 'is empty before any fact is read', history: [], expectedIds: [] },
     {
-      title: 'orders a miss, then one unasked fact, then a known fact',
+      title: 'orders a miss, then one unasked fact, then a correctly answered item',
       history: [
         ['2027-01-01', ['a', 'b', 'c', 'd'], { a: CORRECT }],
         [YESTERDAY, [], { b: WRONG }],
@@ -54,7 +54,7 @@ describe('daily quiz', () => {
       expectedIds: ['d', 'b', 'c'],
     },
     {
-      title: 'orders known facts by earliest due date, up to today',
+      title: 'orders correctly answered items by earliest due date, up to today',
       history: [
         ['2027-01-01', ['a', 'b', 'c'], { c: CORRECT }],
         ['2027-01-07', [], { b: CORRECT }],

@@ -19,7 +19,7 @@ export interface ReviewState extends FactSources {
  * An item is eligible if it is due, or was read today and never asked. Grading moves `dueDate` past
  * today, so an item is graded at most once a day.
  */
-export function createEligibilityTest(state: ReviewState): (item: ReviewItem) => boolean {
+export function createEligibilityPredicate(state: ReviewState): (item: ReviewItem) => boolean {
   const tomorrow = addLocalDays(state.today, 1);
   return (item) =>
     item.dueDate <= (item.lastResult === 'none' ? tomorrow : state.today) &&
@@ -28,7 +28,8 @@ export function createEligibilityTest(state: ReviewState): (item: ReviewItem) =>
 
 /** The length of the next quiz: 0 to `QUIZ_LENGTH`. */
 export function countNextQuizItems(state: ReviewState): number {
-  return takeMatching(state.reviewItems.values(), QUIZ_LENGTH, createEligibilityTest(state)).length;
+  return takeMatching(state.reviewItems.values(), QUIZ_LENGTH, createEligibilityPredicate(state))
+    .length;
 }
 
 function sortByDueDate(items: ReviewItem[]): ReviewItem[] {
@@ -41,7 +42,7 @@ function sortByDueDate(items: ReviewItem[]): ReviewItem[] {
  */
 export function selectQuizFactIds(state: ReviewState): string[] {
   const { today, userFacts } = state;
-  const isEligible = createEligibilityTest(state);
+  const isEligible = createEligibilityPredicate(state);
   const takeEligible = (items: ReviewItem[]): ReviewItem[] =>
     takeMatching(items, QUIZ_LENGTH, isEligible);
   const isDue = (item: ReviewItem): boolean => item.dueDate <= today && isEligible(item);

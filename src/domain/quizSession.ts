@@ -8,7 +8,7 @@ import {
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
 import {
-  createEligibilityTest,
+  createEligibilityPredicate,
   QUIZ_LENGTH,
   type ReviewState,
   selectQuizFactIds,
@@ -49,7 +49,7 @@ export function getChoiceText(fact: FactQuestion, choice: Choice): string {
  */
 export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | undefined {
   const session = state.days.get(state.today)?.quizSessions.at(-1) ?? [];
-  const isEligible = createEligibilityTest(state);
+  const isEligible = createEligibilityPredicate(state);
   const hasPendingItem = session.some((item) => {
     const reviewItem = state.reviewItems.get(item.factId);
     return !isAnswered(item) && reviewItem !== undefined && isEligible(reviewItem);

@@ -1,15 +1,15 @@
 import { createCompletedDays, indexDays } from '../../test/domainState';
 import { createDay, TODAY } from '../../test/factories';
 import {
-  getNextDailyReminder,
-  getTrialConversion,
-  getTrialReminder,
+  getNextDailyReminderTime,
+  getTrialConversionTime,
+  getTrialReminderTime,
   isTrialEnding,
 } from './reminders';
 
 const NEW_YORK = 'America/New_York';
 
-describe('getNextDailyReminder', () => {
+describe('getNextDailyReminderTime', () => {
   const unfinishedDay = createDay(TODAY, ['space-1', 'space-2'], { readCount: 1 });
 
   it.each([
@@ -31,7 +31,7 @@ describe('getNextDailyReminder', () => {
   ])('%s', (_, days, currentTime, expectedDate) => {
     const now = new Date(`2027-01-10T${currentTime}Z`);
 
-    const reminder = getNextDailyReminder('09:00', indexDays(days), now, 'Europe/London');
+    const reminder = getNextDailyReminderTime('09:00', indexDays(days), now, 'Europe/London');
 
     expect(reminder).toEqual(new Date(`${expectedDate}T09:00Z`));
   });
@@ -44,7 +44,7 @@ describe('getNextDailyReminder', () => {
   ])("scenario reminder's zone: is at 09:00 in %s", (timeZone, expectedInstant) => {
     const now = new Date('2027-01-10T12:00Z');
 
-    const reminder = getNextDailyReminder('09:00', new Map(), now, timeZone);
+    const reminder = getNextDailyReminderTime('09:00', new Map(), now, timeZone);
 
     expect(reminder).toEqual(new Date(expectedInstant));
   });
@@ -53,7 +53,7 @@ describe('getNextDailyReminder', () => {
     ['starts', '2027-03-13T10:00-05:00', '2027-03-14T09:00-04:00'],
     ['ends', '2027-11-06T10:00-04:00', '2027-11-07T09:00-05:00'],
   ])('scenario daylight saving: stays at 09:00 when it %s', (_, now, expectedInstant) => {
-    const reminder = getNextDailyReminder('09:00', new Map(), new Date(now), NEW_YORK);
+    const reminder = getNextDailyReminderTime('09:00', new Map(), new Date(now), NEW_YORK);
 
     expect(reminder).toEqual(new Date(expectedInstant));
   });
@@ -61,8 +61,8 @@ describe('getNextDailyReminder', () => {
   it('scenario daylight saving: occurs once on a date on which the time repeats', () => {
     const now = new Date('2027-11-07T00:00-04:00');
 
-    const firstReminder = getNextDailyReminder('01:30', new Map(), now, NEW_YORK);
-    const secondReminder = getNextDailyReminder('01:30', new Map(), firstReminder, NEW_YORK);
+    const firstReminder = getNextDailyReminderTime('01:30', new Map(), now, NEW_YORK);
+    const secondReminder = getNextDailyReminderTime('01:30', new Map(), firstReminder, NEW_YORK);
 
     expect(secondReminder).toEqual(new Date('2027-11-08T01:30-05:00'));
   });
@@ -76,7 +76,9 @@ describe('getNextDailyReminder', () => {
       const days = indexDays(createCompletedDays(completedDate));
       const now = new Date(`${completedDate}T15:00Z`);
 
-      expect(getNextDailyReminder(time, days, now, timeZone)).toEqual(new Date(expectedInstant));
+      expect(getNextDailyReminderTime(time, days, now, timeZone)).toEqual(
+        new Date(expectedInstant),
+      );
     },
   );
 });
@@ -88,11 +90,11 @@ describe('trial reminder', () => {
     ['2027-01-13T08:00Z', '2027-01-12T08:00Z'],
     ['2027-03-14T09:00-04:00', '2027-03-13T08:00-05:00'],
   ])('is 24 hours before a trial that ends at %s', (trialEnd, expectedInstant) => {
-    expect(getTrialReminder(new Date(trialEnd))).toEqual(new Date(expectedInstant));
+    expect(getTrialReminderTime(new Date(trialEnd))).toEqual(new Date(expectedInstant));
   });
 
   it('has a conversion at trialEndsAt', () => {
-    expect(getTrialConversion(trial)).toEqual(new Date('2027-01-13T08:00Z'));
+    expect(getTrialConversionTime(trial)).toEqual(new Date('2027-01-13T08:00Z'));
   });
 
   it.each([{ willRenew: false }, { inTrial: false }, { trialEndsAt: null }])(
@@ -100,7 +102,7 @@ describe('trial reminder', () => {
     (overrides) => {
       const entitlement = { ...trial, ...overrides };
 
-      expect(getTrialConversion(entitlement)).toBeNull();
+      expect(getTrialConversionTime(entitlement)).toBeNull();
       expect(isTrialEnding(entitlement, new Date('2027-01-12T12:00Z'))).toBe(false);
     },
   );

@@ -7,7 +7,7 @@ import { addLocalDays, getInstant, getLocalDate, type LocalTime } from './localD
 const TRIAL_NOTICE_HOURS = 24;
 
 /** The first occurrence of `time` after `now` on a date that is not completed. */
-export function getNextDailyReminder(
+export function getNextDailyReminderTime(
   time: LocalTime,
   days: DayRecords,
   now: Date,
@@ -21,15 +21,19 @@ export function getNextDailyReminder(
 }
 
 /** When the trial converts to a paid plan; null without a trial, or once it is cancelled. */
-export function getTrialConversion({ inTrial, willRenew, trialEndsAt }: Entitlement): Date | null {
+export function getTrialConversionTime({
+  inTrial,
+  willRenew,
+  trialEndsAt,
+}: Entitlement): Date | null {
   return inTrial && willRenew && trialEndsAt !== null ? new Date(trialEndsAt) : null;
 }
 
-export function getTrialReminder(trialEnd: Date): Date {
+export function getTrialReminderTime(trialEnd: Date): Date {
   return subHours(trialEnd, TRIAL_NOTICE_HOURS);
 }
 
 export function isTrialEnding(entitlement: Entitlement, now: Date): boolean {
-  const conversion = getTrialConversion(entitlement);
-  return conversion !== null && getTrialReminder(conversion) <= now && now < conversion;
+  const conversion = getTrialConversionTime(entitlement);
+  return conversion !== null && getTrialReminderTime(conversion) <= now && now < conversion;
 }

@@ -26,7 +26,7 @@ type PurchaseResult =
   | { readonly status: 'purchased'; readonly entitlement: Entitlement }
   | { readonly status: 'cancelled' | 'timedOut' };
 
-/** Each promise rejects if the store is unreachable. docs/releasing.md has the whole contract. */
+/** Each promise rejects if billing is unreachable. docs/releasing.md has the whole contract. */
 export interface Billing {
   getProducts(): Promise<readonly Product[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;

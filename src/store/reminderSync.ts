@@ -2,7 +2,11 @@ import type { TFunction } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { isDayCompleted } from '../domain/dayRecord';
-import { getNextDailyReminder, getTrialConversion, getTrialReminder } from '../domain/reminders';
+import {
+  getNextDailyReminderTime,
+  getTrialConversionTime,
+  getTrialReminderTime,
+} from '../domain/reminders';
 import { createI18n } from '../i18n/createI18n';
 import type { Unsubscribe } from '../services/types';
 import { updateSettings } from './actions/settings';
@@ -16,7 +20,7 @@ function syncDailyReminder({ getState, services }: AppStore, t: TFunction): Prom
   const { clock, notifier } = services;
   const { days, settings } = getState();
   if (!settings.reminderOn) return notifier.cancel(DAILY_REMINDER_ID);
-  const date = getNextDailyReminder(
+  const date = getNextDailyReminderTime(
     settings.reminderTime,
     days,
     clock.getNow(),
@@ -29,8 +33,8 @@ function syncDailyReminder({ getState, services }: AppStore, t: TFunction): Prom
 function syncTrialReminder({ getState, services }: AppStore, t: TFunction): Promise<void> {
   const { clock, notifier } = services;
   const { entitlement, notificationPermission } = getState();
-  const conversion = getTrialConversion(entitlement);
-  const date = conversion && getTrialReminder(conversion);
+  const conversion = getTrialConversionTime(entitlement);
+  const date = conversion && getTrialReminderTime(conversion);
   if (notificationPermission !== 'granted' || !date || date <= clock.getNow()) {
     return notifier.cancel(TRIAL_REMINDER_ID);
   }
@@ -64,7 +68,7 @@ function getReminderInputs(state: AppState): unknown[] {
     state.settings.reminderOn,
     state.settings.reminderTime,
     state.settings.locale,
-    getTrialConversion(state.entitlement)?.getTime(),
+    getTrialConversionTime(state.entitlement)?.getTime(),
   ];
 }
 

@@ -5,7 +5,7 @@ import englishMessages from '../i18n/locales/en.json';
 import { requestNotificationPermission, updateSettings } from './actions/settings';
 import { TRIAL_REMINDER_ID } from './reminderSync';
 
-const getTrialReminder = (store) => store.services.notifier.scheduled.get(TRIAL_REMINDER_ID);
+const getTrialNotification = (store) => store.services.notifier.scheduled.get(TRIAL_REMINDER_ID);
 
 /** The weekly plan's trial ends at 08:00 on 13 January. */
 async function launchSubscribedStore({ planId = 'weekly', promptAnswer = 'granted' } = {}) {
@@ -37,7 +37,7 @@ describe('trial reminder', () => {
   ])('is not scheduled with %s', async (_, options) => {
     const store = await launchSubscribedStore(options);
 
-    expect(getTrialReminder(store)).toBeUndefined();
+    expect(getTrialNotification(store)).toBeUndefined();
   });
 
   it.each(['cancelSubscription', 'expireSubscription', 'renewSubscription'])(
@@ -48,7 +48,7 @@ describe('trial reminder', () => {
       await store.services.billing[methodName]();
       await advanceTimers();
 
-      expect(getTrialReminder(store)).toBeUndefined();
+      expect(getTrialNotification(store)).toBeUndefined();
     },
   );
 
@@ -58,7 +58,7 @@ describe('trial reminder', () => {
     store.services.notifier.fireNotification(TRIAL_REMINDER_ID);
     await resumeStore(store, '2027-01-12T08:00');
 
-    expect(getTrialReminder(store)).toBeUndefined();
+    expect(getTrialNotification(store)).toBeUndefined();
   });
 
   it('follows a change of locale', async () => {
@@ -67,7 +67,7 @@ describe('trial reminder', () => {
     updateSettings(store, { locale: 'de' });
     await advanceTimers();
 
-    expect(getTrialReminder(store).title).toBe(germanMessages.notifications.trialTitle);
+    expect(getTrialNotification(store).title).toBe(germanMessages.notifications.trialTitle);
   });
 });
 

@@ -210,7 +210,7 @@ describe('the editor', () => {
     expect(screen.getByText('Know a good one?')).toBeOnTheScreen();
   });
 
-  it('closes without a question when nothing has changed', async () => {
+  it('closes without a confirmation dialog when nothing has changed', async () => {
     await renderApp({ data: { userFacts }, url: '/editor?factId=user-1' });
 
     await pressControl('Close');

@@ -48,7 +48,7 @@ export function OverlayLayer({
   const { height } = useWindowDimensions();
   const isSheet = placement === 'sheet';
   const slideDistance = isSheet ? height / 3 : SPACING.lg;
-  const travel = useReducedMotion() ? 0 : slideDistance;
+  const translationDistance = useReducedMotion() ? 0 : slideDistance;
   const progress = useSharedValue(0);
   const handleClosed = useEffectEvent(onClosed);
 
@@ -71,7 +71,7 @@ export function OverlayLayer({
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * travel }],
+    transform: [{ translateY: (1 - progress.get()) * translationDistance }],
   }));
 
   return (

@@ -30,11 +30,11 @@ export function RestoreButton({ variant }: Pick<ButtonProps, 'variant'>): ReactN
   async function restoreData(data: UserData): Promise<void> {
     await restoreUserData(store, data);
     closeDialog();
-    const losesReminder =
+    const isReminderBlocked =
       data.settings.reminderOn && store.getState().notificationPermission !== 'granted';
     showToast({
       message: t('backup.restored'),
-      detail: losesReminder ? t('backup.checkReminder') : undefined,
+      detail: isReminderBlocked ? t('backup.checkReminder') : undefined,
     });
   }
 

@@ -12,11 +12,11 @@ import { computeSaving, type PlanId, type Product } from '../../domain/products'
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { type BillingError, purchasePlan, restorePurchases } from '../../store/actions/entitlement';
 import { useAppStore } from '../../store/StoreContext';
+import { BillingStatus } from './BillingStatus';
 import { LegalLinks } from './LegalLinks';
 import { PaywallPitch, type PaywallReason } from './PaywallPitch';
 import { PlanCard } from './PlanCard';
 import { ProFeatures } from './ProFeatures';
-import { StoreStatus } from './StoreStatus';
 import { TrialTimeline } from './TrialTimeline';
 import { useProducts } from './useProducts';
 
@@ -91,7 +91,7 @@ export function PaywallOffer({ reason, onClose }: PaywallOfferProps): ReactNode 
             ))}
           </View>
         ) : (
-          <StoreStatus isLoading={isLoading} />
+          <BillingStatus isLoading={isLoading} />
         )}
         {product && product.trialDays > 0 && <TrialTimeline product={product} />}
         {hasLargeText && renewalNote}

@@ -5,7 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 
 interface ProductsQuery {
   readonly isLoading: boolean;
-  /** Empty while loading, and if the store is unavailable. */
+  /** Empty while loading, and if billing is unavailable. */
   readonly products: readonly Product[];
   readonly reloadProducts: () => void;
 }

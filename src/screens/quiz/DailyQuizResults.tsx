@@ -23,7 +23,7 @@ export function DailyQuizResults({ questions, onRestart }: DailyQuizResultsProps
   const nextItemCount = useAppState(countNextQuizItems);
   const missCount = questions.filter((question) => !isAnsweredCorrectly(question)).length;
 
-  // A known item can wait behind others after its due date, so its date is given as "From".
+  // A correctly answered item can be asked after its due date, so its date is given as "From".
   function formatNextReview({ factId }: QuizQuestion): string {
     const dueDate = reviewItems.get(factId)?.dueDate ?? today;
     if (dueDate === addLocalDays(today, 1)) return t('common.tomorrow');

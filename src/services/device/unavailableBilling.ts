@@ -5,7 +5,7 @@ function rejectAsUnavailable(): Promise<never> {
   return Promise.reject(new Error('This build has no store billing adapter'));
 }
 
-/** Reports the store as unavailable and grants nothing. */
+/** Reports billing as unavailable and grants nothing. */
 export function createUnavailableBilling(clock: Clock): Billing {
   return {
     getProducts: rejectAsUnavailable,

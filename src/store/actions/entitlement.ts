@@ -16,7 +16,7 @@ export function updateProAccess(store: AppStore, entitlement: Entitlement): void
   });
 }
 
-/** Applies and caches an answer from the store. */
+/** Applies and caches an answer from the app store. */
 export function applyEntitlement(store: AppStore, entitlement: Entitlement): void {
   updateProAccess(store, entitlement);
   store.repository.saveEntitlement(entitlement);
@@ -32,12 +32,12 @@ export async function refreshEntitlement(store: AppStore): Promise<void> {
     if (store.getState().entitlement === previousEntitlement) applyEntitlement(store, entitlement);
   } catch (error) {
     store.services.logError('Refreshing the entitlement failed', error);
-    // The store is unreachable, so the cached entitlement applies, with its grace period.
+    // The app store is unreachable, so the cached entitlement applies, with its grace period.
     updateProAccess(store, store.getState().entitlement);
   }
 }
 
-/** Evaluates the cached entitlement at the current time, and asks the store once it has expired. */
+/** Evaluates the cached entitlement at the current time, and asks billing once it has expired. */
 export function checkProExpiry(store: AppStore): void {
   const { entitlement } = store.getState();
   updateProAccess(store, entitlement);

@@ -1,6 +1,6 @@
 import { withEntry } from '../../domain/collections';
 import { type Choice, CORRECT_CHOICE, getDayRecord, type QuizItem } from '../../domain/dayRecord';
-import { createEligibilityTest } from '../../domain/quizSelection';
+import { createEligibilityPredicate } from '../../domain/quizSelection';
 import { findUnfinishedSession, recordAnswer } from '../../domain/quizSession';
 import { gradeReviewItem } from '../../domain/review';
 import type { AppStore } from '../appStore';
@@ -20,7 +20,7 @@ export function startQuiz(store: AppStore, session: QuizItem[]): void {
 export function answerQuizItem(store: AppStore, item: QuizItem, choice: Choice): void {
   const state = store.getState();
   const reviewItem = state.reviewItems.get(item.factId);
-  const isEligible = createEligibilityTest(state);
+  const isEligible = createEligibilityPredicate(state);
   if (!reviewItem || !isEligible(reviewItem)) return;
 
   const gradedItem = gradeReviewItem(reviewItem, choice === CORRECT_CHOICE, state.today);

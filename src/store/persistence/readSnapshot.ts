@@ -25,7 +25,7 @@ export interface StorageSnapshot {
   readonly manifest: Manifest | undefined;
   /** With status `corrupt`, the values that passed validation. */
   readonly data: UserData;
-  /** Only a cache of the store's answer, so an invalid value counts as absent. */
+  /** Only a cache of the app store's answer, so an invalid value counts as absent. */
   readonly entitlement: Entitlement | undefined;
 }
 

@@ -10,8 +10,8 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 
-/** Shown in place of the plans while they load, or if the store is unavailable. */
-export function StoreStatus({ isLoading }: { readonly isLoading: boolean }): ReactNode {
+/** Shown in place of the plans while they load, or if billing is unavailable. */
+export function BillingStatus({ isLoading }: { readonly isLoading: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const title = t(isLoading ? 'paywall.loading' : 'paywall.unavailableTitle');
