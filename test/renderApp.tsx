@@ -16,7 +16,7 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 // The Reanimated mock that expo-router installs lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 
-export function advanceTimers(durationMs = SETTLE_MS) {
+export function advanceTimersAndRender(durationMs = SETTLE_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
@@ -27,8 +27,8 @@ export async function runAndSettle(action) {
     await jest.advanceTimersByTimeAsync(0);
   });
   // `act` renders when it ends, so the timers of a state shown after a delay need a second round.
-  await advanceTimers();
-  await advanceTimers();
+  await advanceTimersAndRender();
+  await advanceTimersAndRender();
 }
 
 /** The fakes of a user who has just bought `planId`, with the entitlement cached in storage. */
@@ -58,8 +58,8 @@ export async function renderApp({
     initialUrl: url,
     wrapper: ({ children }) => <AppProvider store={store}>{children}</AppProvider>,
   });
-  await advanceTimers(0);
-  await advanceTimers();
+  await advanceTimersAndRender(0);
+  await advanceTimersAndRender();
   return { services, catalogue, store };
 }
 
@@ -81,9 +81,4 @@ export const queryControl = (name, role = 'button') => screen.queryByRole(role, 
 export function pressControl(name, role = 'button') {
   const control = getControl(name, role);
   return runAndSettle(() => fireEvent.press(control));
-}
-
-export function enterText(label, text) {
-  const input = screen.getByLabelText(label);
-  return runAndSettle(() => fireEvent.changeText(input, text));
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '../src/domain/backup';
 import { createUserData } from './factories';
-import { advanceTimers, pressControl, queryControl, runAndSettle } from './renderApp';
+import { advanceTimersAndRender, pressControl, queryControl, runAndSettle } from './renderApp';
 
 /** The text of a fact from `createFact`. */
 const FACT_TEXT_PATTERN = /^The answer to (\S+) is alpha\.$/;
@@ -45,7 +45,7 @@ export async function pressTwice(firstControl, secondControl = firstControl) {
     await jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS);
     fireEvent.press(secondControl);
   });
-  await advanceTimers();
+  await advanceTimersAndRender();
 }
 
 export function fillForm(textByLabel) {
@@ -60,7 +60,7 @@ export function openReminderStep() {
 }
 
 /** Reads the cards of Today or of the topic reader to the end, and returns their fact ids. */
-export async function readCards() {
+export async function readDisplayedCards() {
   const factIds = [getCardFactId()];
   while (queryControl('Next')) {
     await pressControl('Next');

@@ -8,12 +8,8 @@ import { deviceClock } from '../../src/services/device/clock';
 import { deviceNetwork } from '../../src/services/device/network';
 import { deviceSpeech } from '../../src/services/device/speech';
 import { deviceSystem } from '../../src/services/device/system';
-import type {
-  NotificationPermission,
-  Notifier,
-  Services,
-  Unsubscribe,
-} from '../../src/services/types';
+import type { NotificationPermission, Notifier, Services } from '../../src/services/types';
+import { createListenerStack } from '../createListenerStack';
 import { createBrowserSpeech } from './createBrowserSpeech';
 import { browserFiles, browserSharing } from './fileTransfer';
 import { TimeInput } from './TimeInput';
@@ -34,17 +30,11 @@ const browserNotifier: Notifier = {
   onOpen: () => () => undefined,
 };
 
-const backListeners = new Set<() => void>();
-
-function subscribeToBackPress(listener: () => void): Unsubscribe {
-  backListeners.add(listener);
-  return () => backListeners.delete(listener);
-}
-
 /** Device adapters, with fakes for what a browser lacks. Escape acts as Android's back button. */
 export function createBrowserServices(): Omit<Services, 'billing'> {
+  const backPresses = createListenerStack();
   document.addEventListener('keyup', (event) => {
-    if (event.key === 'Escape') [...backListeners].at(-1)?.();
+    if (event.key === 'Escape') backPresses.emit();
   });
 
   return {
@@ -74,7 +64,7 @@ export function createBrowserServices(): Omit<Services, 'billing'> {
       openAppSettings: async () => console.info('A phone opens its settings for the app here'),
       openSubscriptionSettings: async () =>
         console.info('A phone opens the store’s subscription page here'),
-      onBackPress: subscribeToBackPress,
+      onBackPress: backPresses.subscribe,
     },
     timePicker: { kind: 'inline', Picker: TimeInput },
   };

@@ -1,6 +1,6 @@
 import { createCatalogue } from '../../src/domain/fact';
 import { TOPIC_IDS } from '../../src/domain/topics';
-import { createFact, createFacts } from '../shared/testFixtures';
+import { createPackFact, createPackFacts } from '../shared/testFixtures';
 import {
   checkCatalogueSize,
   checkCitationCounts,
@@ -10,19 +10,19 @@ import {
 } from './catalogueRules';
 
 it('reports a repeated id', () => {
-  const facts = [createFact(), createFact({ id: 'spc-0002' }), createFact()];
+  const facts = [createPackFact(), createPackFact({ id: 'spc-0002' }), createPackFact()];
 
   expect(checkUniqueIds(facts)).toMatchObject([{ factId: 'spc-0001', field: 'id' }]);
 });
 
 it('reports the fourth fact that cites a URL', () => {
-  expect(checkCitationCounts(createFacts(4))).toMatchObject([
+  expect(checkCitationCounts(createPackFacts(4))).toMatchObject([
     { factId: 'spc-0004', field: 'sourceUrl' },
   ]);
 });
 
 it('reports the less frequent spelling of a publisher', () => {
-  const facts = createFacts(3, (index) => ({
+  const facts = createPackFacts(3, (index) => ({
     publisher: index === 0 ? 'The US code' : 'U.S. Code',
   }));
 
@@ -38,7 +38,7 @@ it.each([
 ])(
   'checks %d non-Wikipedia facts in 100 from %d publishers',
   (factCount, publisherCount, expected) => {
-    const facts = createFacts(100, (index) => ({
+    const facts = createPackFacts(100, (index) => ({
       publisher: index < factCount ? `Publisher ${index % publisherCount}` : 'Wikipedia',
     }));
 
@@ -52,7 +52,7 @@ it.each([
   [94, 117, [{ fileName: '*.json', message: expect.stringContaining('received 1849') }]],
 ])('checks %d art facts with %d in each other topic', (artCount, otherCount, expected) => {
   const facts = TOPIC_IDS.flatMap((topicId) =>
-    createFacts(topicId === 'art' ? artCount : otherCount, () => ({ topicId })),
+    createPackFacts(topicId === 'art' ? artCount : otherCount, () => ({ topicId })),
   );
 
   expect(checkCatalogueSize(createCatalogue(facts))).toMatchObject(expected);

@@ -1,4 +1,4 @@
-import { createFact } from '../shared/testFixtures';
+import { createPackFact } from '../shared/testFixtures';
 import { checkActiveFact } from './factRules';
 
 const TODAY = '2027-01-10';
@@ -9,7 +9,7 @@ it.each([
   ['distractors', ['Long', 'Mars', 'Saturn']],
   ['evidenceTerms', ['one two three four', 'b', 'c', 'd']],
 ])('accepts %s of %j', (field, value) => {
-  expect(checkActiveFact(createFact({ [field]: value }), TODAY)).toEqual([]);
+  expect(checkActiveFact(createPackFact({ [field]: value }), TODAY)).toEqual([]);
 });
 
 it.each([
@@ -30,7 +30,7 @@ it.each([
   ['evidenceTerms', 'distinct terms', ['Venus', 'venus']],
   ['evidenceTerms', 'at most 4 words', ['one two three four five', 'b']],
 ])('reports %s: %s', (field, expectedMessage, value) => {
-  const violations = checkActiveFact(createFact({ [field]: value }), TODAY);
+  const violations = checkActiveFact(createPackFact({ [field]: value }), TODAY);
 
   expect(violations).toEqual([
     {

@@ -1,5 +1,5 @@
 import { createCatalogue } from '../../src/domain/fact';
-import { createFacts } from '../shared/testFixtures';
+import { createPackFacts } from '../shared/testFixtures';
 import { formatViolation } from '../shared/violation';
 import { checkGuessingStrategies, parseNumericValue } from './guessingStrategies';
 
@@ -11,7 +11,7 @@ const CHOICES_BY_VALUE = ['40', '30', '20', '10'];
 function createQuestions(choices, answerCounts, overrides = {}) {
   return choices.flatMap((answer, index) => {
     const distractors = choices.filter((choice) => choice !== answer);
-    return createFacts(answerCounts[index], () => ({ answer, distractors, ...overrides }));
+    return createPackFacts(answerCounts[index], () => ({ answer, distractors, ...overrides }));
   });
 }
 

@@ -1,9 +1,9 @@
 import { INTERFACE_EMOJI, TOPIC_EMOJI } from '../../src/catalogue/interfaceEmoji';
-import { createFact, createFacts } from '../shared/testFixtures';
+import { createPackFact, createPackFacts } from '../shared/testFixtures';
 import { checkIllustrations, renderIllustrationIndex } from './illustrations';
 
 it.each(['🐙', '☀️', '🧑‍🚀'])('accepts %s', (illustrationEmoji) => {
-  expect(checkIllustrations([createFact({ illustrationEmoji })])).toEqual([]);
+  expect(checkIllustrations([createPackFact({ illustrationEmoji })])).toEqual([]);
 });
 
 it.each([
@@ -11,7 +11,7 @@ it.each([
   ['🇫🇷', 'no flag or skin tone'],
   ['👍🏽', 'no flag or skin tone'],
 ])('reports %s', (illustrationEmoji, expectedMessage) => {
-  expect(checkIllustrations([createFact({ illustrationEmoji })])).toMatchObject([
+  expect(checkIllustrations([createPackFact({ illustrationEmoji })])).toMatchObject([
     {
       factId: 'spc-0001',
       field: 'illustrationEmoji',
@@ -28,7 +28,7 @@ it.each([
     ...Object.values(TOPIC_EMOJI),
     ...Object.values(INTERFACE_EMOJI),
   ]);
-  const facts = createFacts(illustrationCount - interfaceEmoji.size, (index) => ({
+  const facts = createPackFacts(illustrationCount - interfaceEmoji.size, (index) => ({
     illustrationEmoji: String(index),
   }));
 
@@ -38,7 +38,7 @@ it.each([
 });
 
 it('lists the emoji of a retired fact in the index', () => {
-  const fact = createFact({ illustrationEmoji: '☀️', retired: true });
+  const fact = createPackFact({ illustrationEmoji: '☀️', retired: true });
 
   expect(renderIllustrationIndex([fact])).toContain(
     "'☀️': require('@lobehub/fluent-emoji-3d/assets/2600-fe0f.webp'),",

@@ -2,8 +2,8 @@ import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import {
-  createFact,
   createFakeLogger,
+  createPackFact,
   createTempDirectory,
   writePacks,
 } from '../shared/testFixtures';
@@ -20,7 +20,7 @@ beforeEach(() => {
 afterEach(() => rmSync(factsDirectory, { recursive: true }));
 
 function generateIndex(illustrationEmoji) {
-  writePacks(factsDirectory, [createFact({ illustrationEmoji })]);
+  writePacks(factsDirectory, [createPackFact({ illustrationEmoji })]);
   const args = ['--facts', factsDirectory, '--index', indexPath];
   return runIllustrationsCommand(args, createFakeLogger());
 }

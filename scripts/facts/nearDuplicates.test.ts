@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { createFacts } from '../shared/testFixtures';
+import { createPackFacts } from '../shared/testFixtures';
 import { checkNearDuplicates } from './nearDuplicates';
 
 function checkTexts(texts) {
-  return checkNearDuplicates(createFacts(texts.length, (index) => ({ text: texts[index] })));
+  return checkNearDuplicates(createPackFacts(texts.length, (index) => ({ text: texts[index] })));
 }
 
 it('reports the later fact at a similarity of exactly 0.4', () => {
@@ -24,7 +24,7 @@ it('ignores words of fewer than four characters', () => {
 });
 
 it('compares facts across topics', () => {
-  const facts = createFacts(2, (index) => ({ topicId: index === 0 ? 'space' : 'earth' }));
+  const facts = createPackFacts(2, (index) => ({ topicId: index === 0 ? 'space' : 'earth' }));
 
   expect(checkNearDuplicates(facts)).toMatchObject([{ fileName: 'earth.json' }]);
 });

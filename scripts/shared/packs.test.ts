@@ -2,7 +2,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { readFacts, readPacks } from './packs';
-import { createFact, createTempDirectory, writePacks } from './testFixtures';
+import { createPackFact, createTempDirectory, writePacks } from './testFixtures';
 
 let factsDirectory;
 
@@ -19,14 +19,14 @@ function readSpacePack(content) {
 }
 
 it('returns the facts of valid packs', () => {
-  expect(readSpacePack(JSON.stringify([createFact()]))).toEqual({
-    facts: [createFact()],
+  expect(readSpacePack(JSON.stringify([createPackFact()]))).toEqual({
+    facts: [createPackFact()],
     violations: [],
   });
 });
 
 it('counts the length of text in code points', () => {
-  const fact = createFact({ text: '𝄞'.repeat(280) });
+  const fact = createPackFact({ text: '𝄞'.repeat(280) });
 
   expect(readSpacePack(JSON.stringify([fact])).violations).toEqual([]);
 });
@@ -49,7 +49,7 @@ it.each([
   ['retired', 'a string', 'false'],
   ['unknownField', 'any value', true],
 ])('reports %s with %s', (field, _description, value) => {
-  const fact = createFact({ [field]: value });
+  const fact = createPackFact({ [field]: value });
 
   const { violations } = readSpacePack(JSON.stringify([fact]));
 
@@ -57,7 +57,7 @@ it.each([
 });
 
 it('identifies a record without an id by its index', () => {
-  const { violations } = readSpacePack(JSON.stringify([createFact(), null]));
+  const { violations } = readSpacePack(JSON.stringify([createPackFact(), null]));
 
   expect(violations).toMatchObject([{ fileName: 'space.json', factId: 'index 1' }]);
 });
@@ -84,7 +84,7 @@ it('reports a JSON file that belongs to no topic', () => {
 });
 
 it('throws from readFacts if a record is invalid', () => {
-  writePacks(factsDirectory, [createFact({ text: '' })]);
+  writePacks(factsDirectory, [createPackFact({ text: '' })]);
 
   expect(() => readFacts(factsDirectory)).toThrow('space.json: spc-0001: text: ');
 });

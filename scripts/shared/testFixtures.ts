@@ -7,7 +7,7 @@ import { TOPIC_IDS } from '../../src/domain/topics';
 import type { Logger } from './cli';
 import { getPackFileName } from './violation';
 
-export function createFact(overrides: Partial<Fact> = {}): Fact {
+export function createPackFact(overrides: Partial<Fact> = {}): Fact {
   return {
     id: 'spc-0001',
     topicId: 'space',
@@ -27,12 +27,12 @@ export function createFact(overrides: Partial<Fact> = {}): Fact {
   };
 }
 
-export function createFacts(
+export function createPackFacts(
   count: number,
   getOverrides: (index: number) => Partial<Fact> = () => ({}),
 ): Fact[] {
   return Array.from({ length: count }, (_, index) =>
-    createFact({ id: `spc-${String(index + 1).padStart(4, '0')}`, ...getOverrides(index) }),
+    createPackFact({ id: `spc-${String(index + 1).padStart(4, '0')}`, ...getOverrides(index) }),
   );
 }
 

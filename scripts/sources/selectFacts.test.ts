@@ -1,12 +1,12 @@
 import { createCatalogue } from '../../src/domain/fact';
-import { createFact } from '../shared/testFixtures';
+import { createPackFact } from '../shared/testFixtures';
 import { selectFacts } from './selectFacts';
 
 const CATALOGUE = createCatalogue([
-  createFact({ id: 'spc-0001' }),
-  createFact({ id: 'spc-0002', retired: true }),
-  createFact({ id: 'art-0001', topicId: 'art' }),
-  createFact({ id: 'art-0002', topicId: 'art' }),
+  createPackFact({ id: 'spc-0001' }),
+  createPackFact({ id: 'spc-0002', retired: true }),
+  createPackFact({ id: 'art-0001', topicId: 'art' }),
+  createPackFact({ id: 'art-0002', topicId: 'art' }),
 ]);
 
 it.each([

@@ -2,10 +2,10 @@ import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { readFacts } from '../shared/packs';
-import { createFact, createTempDirectory, writePacks } from '../shared/testFixtures';
+import { createPackFact, createTempDirectory, writePacks } from '../shared/testFixtures';
 import { updateCheckedAt } from './updateCheckedAt';
 
-const RESULTS = [{ fact: createFact(), failures: [], verifiedDate: '2024-05-01' }];
+const RESULTS = [{ fact: createPackFact(), failures: [], verifiedDate: '2024-05-01' }];
 
 let factsDirectory;
 
@@ -17,7 +17,7 @@ afterEach(() => rmSync(factsDirectory, { recursive: true }));
 
 it('preserves the indentation, the key order and the trailing newline', () => {
   const filePath = path.join(factsDirectory, 'space.json');
-  writePacks(factsDirectory, [Object.fromEntries(Object.entries(createFact()).reverse())]);
+  writePacks(factsDirectory, [Object.fromEntries(Object.entries(createPackFact()).reverse())]);
   const originalContent = readFileSync(filePath, 'utf8');
 
   updateCheckedAt(factsDirectory, RESULTS);
@@ -26,7 +26,7 @@ it('preserves the indentation, the key order and the trailing newline', () => {
 });
 
 it('leaves a fact unchanged if it was edited after its verification', () => {
-  const editedFact = createFact({ text: 'Venus spins backwards.' });
+  const editedFact = createPackFact({ text: 'Venus spins backwards.' });
   writePacks(factsDirectory, [editedFact]);
 
   updateCheckedAt(factsDirectory, RESULTS);

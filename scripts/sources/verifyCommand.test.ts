@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { readFacts } from '../shared/packs';
 import {
-  createFact,
-  createFacts,
   createFakeLogger,
+  createPackFact,
+  createPackFacts,
   createTempDirectory,
   writePacks,
 } from '../shared/testFixtures';
@@ -16,8 +16,8 @@ const EVIDENCE = 'Venus rotates in 243 Earth days and orbits in 225.';
 const PAGES = {
   '/valid': `<p>${EVIDENCE}</p>`,
   '/changed': '<p>Venus rotates in 243 Earth days.</p>',
-  '/copied-text': `<p>${EVIDENCE}</p><p>${createFact().text}</p>`,
-  '/copied-question': `<p>${EVIDENCE}</p><p>${createFact().question}</p>`,
+  '/copied-text': `<p>${EVIDENCE}</p><p>${createPackFact().text}</p>`,
+  '/copied-question': `<p>${EVIDENCE}</p><p>${createPackFact().question}</p>`,
 };
 
 let directory;
@@ -37,7 +37,7 @@ afterEach(async () => {
 
 /** Verifies one fact for each of `requestPaths`. */
 async function verifyPaths(requestPaths, args = []) {
-  const facts = createFacts(requestPaths.length, (index) => ({
+  const facts = createPackFacts(requestPaths.length, (index) => ({
     sourceUrl: server.origin + requestPaths[index],
   }));
   writePacks(directory, facts);

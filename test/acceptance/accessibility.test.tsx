@@ -7,7 +7,7 @@ import arabic from '../../src/i18n/locales/ar.json';
 import german from '../../src/i18n/locales/de.json';
 import { createDay, createFact, createSaved, TODAY } from '../factories';
 import { getControl, pressControl, renderApp } from '../renderApp';
-import { answerQuestion, getTextContent, pressControls, readCards } from '../userFlows';
+import { answerQuestion, getTextContent, pressControls, readDisplayedCards } from '../userFlows';
 
 function getAncestors(element) {
   return element.parent ? [element.parent, ...getAncestors(element.parent)] : [];
@@ -151,7 +151,7 @@ describe('with a screen reader', () => {
   it('scenario screen reader: focus moves to each new card, question and result', async () => {
     const { services } = await renderApp({ data: { days } });
 
-    await readCards();
+    await readDisplayedCards();
     await pressControl('Start the quiz');
     await answerQuestion({ isCorrect: true });
     await answerQuestion({ isCorrect: true });

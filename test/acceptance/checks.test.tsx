@@ -14,14 +14,7 @@ import {
 } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createSeededRandom } from '../fakes/seededRandom';
-import {
-  enterText,
-  getControl,
-  pressControl,
-  queryControl,
-  renderApp,
-  resumeApp,
-} from '../renderApp';
+import { getControl, pressControl, queryControl, renderApp, resumeApp } from '../renderApp';
 import {
   answerQuestion,
   fillForm,
@@ -29,7 +22,7 @@ import {
   getTexts,
   openReminderStep,
   pressControls,
-  readCards,
+  readDisplayedCards,
 } from '../userFlows';
 
 /** Answers questions from `catalogue` until `question` is asked or the quiz ends. */
@@ -49,15 +42,15 @@ it('acceptance check 1: a fresh install shows five cards offline', async () => {
   await openReminderStep();
   await pressControl('Skip');
 
-  expect(new Set(await readCards()).size).toBe(5);
+  expect(new Set(await readDisplayedCards()).size).toBe(5);
 });
 
 it('acceptance check 2: the next day has five new cards and a streak of 2', async () => {
   const { services } = await renderApp();
-  const firstFactIds = await readCards();
+  const firstFactIds = await readDisplayedCards();
 
   await resumeApp(services, '2027-01-11T08:00');
-  const secondFactIds = await readCards();
+  const secondFactIds = await readDisplayedCards();
 
   expect(new Set([...firstFactIds, ...secondFactIds]).size).toBe(10);
   expect(screen.getByText('2-day streak')).toBeOnTheScreen();
@@ -68,7 +61,7 @@ it('acceptance check 3: a skipped day resets the streak to 1 and keeps the best'
   const { services } = await renderApp({ data: { days } });
 
   await resumeApp(services, '2027-01-12T08:00');
-  await readCards();
+  await readDisplayedCards();
 
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   expect(screen.getByText('Best 2')).toBeOnTheScreen();
@@ -76,7 +69,7 @@ it('acceptance check 3: a skipped day resets the streak to 1 and keeps the best'
 
 it('acceptance check 4: on day 2, a wrong answer is due on day 3 and a correct one on day 5', async () => {
   const { services } = await renderApp();
-  await readCards();
+  await readDisplayedCards();
   await resumeApp(services, '2027-01-11T08:00');
 
   await pressControl('Quiz');
@@ -111,7 +104,7 @@ it('acceptance check 6: after Space is hidden, the next set has no Space card', 
   await pressControl('Back');
   await resumeApp(services, '2027-01-11T08:00');
 
-  expect(await readCards()).toEqual(Array(5).fill(expect.stringMatching(/^ocean-/)));
+  expect(await readDisplayedCards()).toEqual(Array(5).fill(expect.stringMatching(/^ocean-/)));
 });
 
 it('acceptance check 7: a user fact joins a later set and the quiz, until it is deleted', async () => {
@@ -174,7 +167,7 @@ it('acceptance check 8: a History search lists yesterday’s fact under its date
   await renderApp({ data: { days }, url: '/library' });
 
   await pressControl('History', TAB_ROLE);
-  await enterText('Search what you’ve read', 'ocean');
+  await fillForm({ 'Search what you’ve read': 'ocean' });
 
   expect(getTexts(/^YESTERDAY$|JANUARY|^The answer/)).toEqual([
     'YESTERDAY',

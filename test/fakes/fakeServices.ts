@@ -1,4 +1,5 @@
 import { createEmitter } from '../../dev/createEmitter';
+import { createListenerStack } from '../../dev/createListenerStack';
 import { type BillingOutcome, createFakeBilling } from '../../dev/fakeBilling';
 import { createUserData } from '../factories';
 import { createStorageEntries } from '../storageEntries';
@@ -9,19 +10,16 @@ import { createSeededRandom } from './seededRandom';
 
 function createFakeSystem() {
   const resumes = createEmitter();
-  const backListeners = new Set<() => void>();
+  const backPresses = createListenerStack();
   return {
     getLanguageCodes: jest.fn(() => ['en']),
     uses24HourClock: jest.fn(() => true),
     openAppSettings: jest.fn(async () => undefined),
     openSubscriptionSettings: jest.fn(async () => undefined),
     onResume: resumes.subscribe,
-    onBackPress(listener: () => void) {
-      backListeners.add(listener);
-      return () => backListeners.delete(listener);
-    },
+    onBackPress: backPresses.subscribe,
     emitResume: resumes.emit,
-    emitBackPress: () => [...backListeners].at(-1)?.(),
+    emitBackPress: backPresses.emit,
   };
 }
 

@@ -4,7 +4,6 @@ import { TAB_ROLE } from '../../src/components/Touchable';
 import { createDay, createFlagReport, TODAY } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
-  enterText,
   getControl,
   pressControl,
   queryControl,
@@ -12,7 +11,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../renderApp';
-import { getCardFactId, getRowFactIds, getTexts, pressControls } from '../userFlows';
+import { fillForm, getCardFactId, getRowFactIds, getTexts, pressControls } from '../userFlows';
 
 const data = { days: [createDay(TODAY, ['space-1', 'space-2'], { readCount: 0 })] };
 
@@ -128,7 +127,7 @@ describe('on today’s card', () => {
   it('sends a flag through the mail composer', async () => {
     await pressControls('More actions', 'Flag');
     await pressControl('Broken link', 'radio');
-    await enterText('Note (optional)', 'The page is gone.');
+    await fillForm({ 'Note (optional)': 'The page is gone.' });
     await pressControl('Send report');
 
     expect(services.mail.compose).toHaveBeenCalledWith({
@@ -142,10 +141,10 @@ describe('on today’s card', () => {
   it('limits the note of a flag to 500 characters', async () => {
     await pressControls('More actions', 'Flag');
 
-    await enterText('Note (optional)', 'x'.repeat(500));
+    await fillForm({ 'Note (optional)': 'x'.repeat(500) });
     expect(getControl('Send report')).toBeEnabled();
 
-    await enterText('Note (optional)', 'x'.repeat(501));
+    await fillForm({ 'Note (optional)': 'x'.repeat(501) });
     expect(getControl('Send report')).toBeDisabled();
   });
 

@@ -10,14 +10,7 @@ import {
   TODAY,
   YESTERDAY,
 } from '../factories';
-import {
-  createProServices,
-  enterText,
-  getControl,
-  pressControl,
-  queryControl,
-  renderApp,
-} from '../renderApp';
+import { createProServices, getControl, pressControl, queryControl, renderApp } from '../renderApp';
 import {
   fillForm,
   getCardFactId,
@@ -90,7 +83,7 @@ describe('the Library', () => {
   it('marks the matches of a search, and counts the further ones that Pro would find', async () => {
     await renderLibrary('History', { data });
 
-    await enterText('Search what you’ve read', 'OCEAN');
+    await fillForm({ 'Search what you’ve read': 'OCEAN' });
 
     expect(getRowFactIds()).toEqual(['ocean-1']);
     expect(within(screen.getByText(/^The answer/)).getByText('ocean')).toBeOnTheScreen();
@@ -100,7 +93,7 @@ describe('the Library', () => {
   it('adds the unread matches of the catalogue for Pro', async () => {
     await renderLibrary('History', { services: await createProServices(data) });
 
-    await enterText('Search what you’ve read', 'ocean');
+    await fillForm({ 'Search what you’ve read': 'ocean' });
 
     expect(getRowFactIds().sort()).toEqual(['ocean-1', 'ocean-3', 'ocean-4']);
   });
@@ -108,7 +101,7 @@ describe('the Library', () => {
   it('offers to clear a search without matches', async () => {
     await renderLibrary('My facts', { data: { userFacts: [createUserFact()] } });
 
-    await enterText('Search your facts', 'badgers');
+    await fillForm({ 'Search your facts': 'badgers' });
     expect(screen.getByText('No matches')).toBeOnTheScreen();
 
     await pressControl('Start again');
@@ -148,7 +141,7 @@ describe('the editor', () => {
     await pressControl('More actions');
     expect(queryControl('Flag')).not.toBeOnTheScreen();
     await pressControl('Edit');
-    await enterText('Your fact', text);
+    await fillForm({ 'Your fact': text });
     await pressControl('Save fact');
 
     expect(screen).toHavePathname('/fact/user-1');
@@ -190,7 +183,7 @@ describe('the editor', () => {
   it('scenario double tap: Save creates one fact and closes one screen', async () => {
     await renderApp({ url: '/library' });
     await pressControl('New fact');
-    await enterText('Your fact', text);
+    await fillForm({ 'Your fact': text });
 
     await pressTwice(getControl('Save fact'));
 
@@ -201,7 +194,7 @@ describe('the editor', () => {
   it('asks before it discards changes', async () => {
     await renderApp({ url: '/library' });
     await pressControl('New fact');
-    await enterText('Your fact', text);
+    await fillForm({ 'Your fact': text });
 
     await pressControls('Close', 'Keep editing');
     expect(screen.getByLabelText('Your fact')).toHaveDisplayValue(text);

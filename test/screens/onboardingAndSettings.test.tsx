@@ -6,7 +6,6 @@ import { createDay, createSaved, createTopics, YESTERDAY } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
   createProServices,
-  enterText,
   getControl,
   pressControl,
   renderApp,
@@ -16,6 +15,7 @@ import {
 } from '../renderApp';
 import {
   createBackupText,
+  fillForm,
   getCardFactId,
   getTexts,
   openReminderStep,
@@ -138,7 +138,7 @@ describe('the reminder setting', () => {
     const { services } = await renderWithReminder({ timePicker: { kind: 'inline', Picker } });
 
     await pressControl('Time, 09:00');
-    await enterText('Picker', '07:15');
+    await fillForm({ Picker: '07:15' });
     await pressControl('Done');
 
     expect(getScheduledDates(services)).toEqual(['2027-01-11T07:15:00.000Z']);

@@ -6,7 +6,7 @@ import { ENTITLEMENT_KEY } from '../../src/store/persistence/storageKeys';
 import { createDay, createFacts, createSaved, TODAY } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
-  advanceTimers,
+  advanceTimersAndRender,
   createProServices,
   getControl,
   pressControl,
@@ -92,7 +92,7 @@ describe('the paywall', () => {
     services.billing.getOutcome.mockReturnValue(outcome);
 
     await pressControl(START_TRIAL);
-    await advanceTimers(PURCHASE_TIMEOUT_MS);
+    await advanceTimersAndRender(PURCHASE_TIMEOUT_MS);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getControl(START_TRIAL)).toBeEnabled();
@@ -103,10 +103,10 @@ describe('the paywall', () => {
     const { services } = await renderPaywall();
     services.billing.getOutcome.mockReturnValue('lateSuccess');
     await pressControl(START_TRIAL);
-    await advanceTimers(PURCHASE_TIMEOUT_MS);
+    await advanceTimersAndRender(PURCHASE_TIMEOUT_MS);
     expect(screen.getByText(/^The store took too long/)).toBeOnTheScreen();
 
-    await advanceTimers(LATE_SUCCESS_DELAY_MS);
+    await advanceTimersAndRender(LATE_SUCCESS_DELAY_MS);
 
     expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
   });

@@ -3,7 +3,6 @@ import { screen, within } from '@testing-library/react-native';
 import { createDay, createTestCatalogue, TODAY, YESTERDAY } from '../factories';
 import {
   createProServices,
-  enterText,
   getControl,
   pressControl,
   queryControl,
@@ -13,13 +12,14 @@ import {
 } from '../renderApp';
 import {
   answerQuestion,
+  fillForm,
   getCardFactId,
   getQuestionFactId,
   getRowFactIds,
   getTexts,
   pressControls,
   pressTwice,
-  readCards,
+  readDisplayedCards,
 } from '../userFlows';
 
 const CHOICE_PATTERN = /^(Alpha|Bravo|Charlie|Delta)$/;
@@ -127,7 +127,7 @@ describe('Explore with Pro', () => {
     await renderProApp('/topic/space');
 
     await pressControl('Read ahead');
-    const factIds = await readCards();
+    const factIds = await readDisplayedCards();
 
     expect(factIds.sort()).toEqual(['space-3', 'space-4']);
     expect(screen.getByText('That’s the whole topic')).toBeOnTheScreen();
@@ -139,7 +139,7 @@ describe('Explore with Pro', () => {
     await pressControls('Next', 'Finish', 'Done');
     await resumeApp(services, '2027-01-11T08:00');
 
-    expect(await readCards()).toEqual(['space-2']);
+    expect(await readDisplayedCards()).toEqual(['space-2']);
   });
 
   it('starts a practice quiz of ten questions with a read fact', async () => {
@@ -170,13 +170,13 @@ describe('Explore with Pro', () => {
     await pressControl('Done');
     await resumeApp(services, '2027-01-11T08:00');
 
-    expect(await readCards()).toEqual(['space-2']);
+    expect(await readDisplayedCards()).toEqual(['space-2']);
   });
 
   it('searches the whole catalogue except today’s unread cards', async () => {
     await renderProApp('/search');
 
-    await enterText('Search every fact', 'alpha');
+    await fillForm({ 'Search every fact': 'alpha' });
 
     expect(screen.getByLabelText('3 matches')).toBeOnTheScreen();
     expect(getRowFactIds()).toEqual(['space-1', 'space-3', 'space-4']);

@@ -12,16 +12,21 @@ import {
 } from '../factories';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
-  advanceTimers,
+  advanceTimersAndRender,
   createProServices,
-  enterText,
   getControl,
   pressControl,
   queryControl,
   renderApp,
   runAndSettle,
 } from '../renderApp';
-import { DOUBLE_TAP_INTERVAL_MS, getCardFactId, getTexts, readCards } from '../userFlows';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  fillForm,
+  getCardFactId,
+  getTexts,
+  readDisplayedCards,
+} from '../userFlows';
 
 describe('the daily cards', () => {
   const factIds = ['space-1', 'ocean-1', 'food-1', 'sport-1', 'money-1'];
@@ -51,7 +56,7 @@ describe('the daily cards', () => {
     await renderApp({ data });
 
     fireEvent.press(getControl('Next'));
-    await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
+    await advanceTimersAndRender(DOUBLE_TAP_INTERVAL_MS);
     await pressControl('Next');
 
     expect(getCardFactId()).toBe('food-1');
@@ -76,7 +81,7 @@ describe('with fewer than five unread facts', () => {
     await renderApp({ catalogue, data: { topics } });
 
     expect(screen.getByText(/New ones arrive with updates/)).toBeOnTheScreen();
-    expect((await readCards()).sort()).toEqual(['space-1', 'space-2']);
+    expect((await readDisplayedCards()).sort()).toEqual(['space-1', 'space-2']);
   });
 
   it('counts an exhausted day for the streak, and names hidden topics with unread facts', async () => {
@@ -172,7 +177,7 @@ describe('a tap on the daily reminder', () => {
   it('keeps an unsaved draft if the user declines to discard it', async () => {
     const tapReminder = await renderWithReminder('/library');
     await pressControl('New fact');
-    await enterText('Your fact', 'An unsaved draft');
+    await fillForm({ 'Your fact': 'An unsaved draft' });
 
     await tapReminder();
     await pressControl('Keep editing');
