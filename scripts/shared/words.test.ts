@@ -8,6 +8,7 @@ it.each([
   ['It is written in C++ now.', 'C++', true],
   ['Plants grow.', 'ants', false],
   ['It lasts over 60 years.', 'over 6', false],
+  ['It has 3,000 teeth.', '3', false],
   ['Any text', ' ', false],
 ])('containsWholeWords(%j, %j) is %j', (text, phrase, expected) => {
   expect(containsWholeWords(text, phrase)).toBe(expected);
