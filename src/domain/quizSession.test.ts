@@ -7,6 +7,7 @@ import {
   getChoiceText,
   getNextSession,
   getQuizQuestions,
+  getQuizStatus,
   recordAnswer,
 } from './quizSession';
 
@@ -66,6 +67,19 @@ describe('findUnfinishedSession', () => {
     ['the session is from yesterday', createQuizDay([createQuizItem('space-1')]), '2027-01-11'],
   ])('returns undefined if %s', (_, day, today) => {
     expect(findUnfinishedSession(createDomainState({ days: [day], today }))).toBeUndefined();
+  });
+});
+
+describe('getQuizStatus', () => {
+  it.each([
+    ['available', 'one answer from a quiz that crossed midnight', 1],
+    ['repeatable', 'three answers, with an eligible item left', 3],
+    ['finished', 'an answer to every eligible item', 4],
+  ])('returns %s after %s', (expectedStatus, _, answerCount) => {
+    const sessions = FACT_IDS.slice(0, answerCount).map((factId) => [createQuizItem(factId, 0)]);
+    const state = createDomainState({ days: [createQuizDay(...sessions)] });
+
+    expect(getQuizStatus(state)).toBe(expectedStatus);
   });
 });
 

@@ -8,6 +8,7 @@ import {
 } from './dayRecord';
 import { type FactQuestion, type FactSources, findFact, isQuizFact, type QuizFact } from './fact';
 import {
+  countNextQuizItems,
   createEligibilityPredicate,
   QUIZ_LENGTH,
   type ReviewState,
@@ -18,6 +19,9 @@ import { type RandomGenerator, sampleValues } from './random';
 export interface QuizQuestion extends QuizItem {
   readonly fact: QuizFact;
 }
+
+/** `repeatable` means that today's quiz is finished and more items are eligible. */
+export type QuizStatus = 'unavailable' | 'available' | 'unfinished' | 'repeatable' | 'finished';
 
 interface QuizSessionState extends ReviewState {
   readonly days: DayRecords;
@@ -55,6 +59,14 @@ export function findUnfinishedSession(state: QuizSessionState): QuizItem[] | und
     return !isAnswered(item) && reviewItem !== undefined && isEligible(reviewItem);
   });
   return hasPendingItem ? session : undefined;
+}
+
+export function getQuizStatus(state: QuizSessionState): QuizStatus {
+  if (findUnfinishedSession(state)) return 'unfinished';
+  const sessions = state.days.get(state.today)?.quizSessions ?? [];
+  const answerCount = sessions.flat().filter(isAnswered).length;
+  if (countNextQuizItems(state) === 0) return answerCount > 0 ? 'finished' : 'unavailable';
+  return answerCount >= QUIZ_LENGTH ? 'repeatable' : 'available';
 }
 
 /** The unfinished session or a new one, topped up with eligible items. Empty if there are none. */

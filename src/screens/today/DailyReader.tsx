@@ -10,16 +10,16 @@ import { ProgressDots } from '../../components/ProgressDots';
 import { StepBar } from '../../components/StepBar';
 import { Touchable } from '../../components/Touchable';
 import type { DailyCards } from '../../domain/dailySet';
+import { getQuizStatus } from '../../domain/quizSession';
 import { readFact, refreshDate } from '../../store/actions/day';
-import { useAppStore } from '../../store/StoreContext';
+import { useAppState, useAppStore } from '../../store/StoreContext';
 import { SPACING } from '../../theme/tokens';
 import { FactReader } from '../fact/FactReader';
 import { getNextButton } from '../fact/getNextButton';
-import { useQuizStatus } from './useQuizStatus';
 
 function QuizShortcut(): ReactNode {
   const { t } = useTranslation();
-  const status = useQuizStatus();
+  const status = useAppState(getQuizStatus);
   if (status === 'unavailable' || status === 'finished') return null;
   return (
     <Touchable

@@ -6,11 +6,12 @@ import { Button } from '../../components/Button';
 import { useHasLargeText, useIsCompact } from '../../components/layout';
 import { ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useQuizStatus } from './useQuizStatus';
+import { getQuizStatus } from '../../domain/quizSession';
+import { useAppState } from '../../store/StoreContext';
 
 export function QuizFooter(): ReactNode {
   const { t } = useTranslation();
-  const status = useQuizStatus();
+  const status = useAppState(getQuizStatus);
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
   if (status === 'unavailable') return null;
