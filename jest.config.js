@@ -1,6 +1,6 @@
 const NODE_TEST_MATCH = [
   '<rootDir>/{scripts,dev}/**/*.test.ts',
-  '<rootDir>/src/{catalogue,domain,i18n,store,theme}/**/*.test.ts',
+  '<rootDir>/src/{catalogue,config,domain,i18n,store,theme}/**/*.test.ts',
 ];
 
 /** Rendered tests and device adapter tests run once for each platform. */

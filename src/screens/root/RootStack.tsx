@@ -2,34 +2,12 @@ import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router'
 import { type ReactNode, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ONBOARDING_ROUTE, PAGE_ROUTES, TABS_ROUTE, TASK_ROUTES } from '../../config/routes';
 import { openToday } from '../../hooks/navigation';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 import { useTheme } from '../../theme/ThemeContext';
-
-const PAGE_ROUTES = [
-  'about',
-  'backup',
-  'fact/[factId]',
-  'flags',
-  'licences',
-  'privacy',
-  'progress',
-  'search',
-  'terms',
-  'topic/[topicId]/index',
-  'topics',
-];
-
-/** These slide up like modals but stay in the stack, so sheets and toasts are drawn above them. */
-const TASK_ROUTES = [
-  'editor',
-  'paywall',
-  'quiz',
-  'topic/[topicId]/practice',
-  'topic/[topicId]/read',
-];
 
 export function RootStack(): ReactNode {
   const { colors, colorScheme } = useTheme();
@@ -52,7 +30,7 @@ export function RootStack(): ReactNode {
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         >
           <Stack.Protected guard={isOnboarded}>
-            <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+            <Stack.Screen name={TABS_ROUTE} options={{ animation: 'fade' }} />
             {PAGE_ROUTES.map((name) => (
               <Stack.Screen key={name} name={name} />
             ))}
@@ -68,7 +46,7 @@ export function RootStack(): ReactNode {
             ))}
           </Stack.Protected>
           <Stack.Protected guard={!isOnboarded}>
-            <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+            <Stack.Screen name={ONBOARDING_ROUTE} options={{ animation: 'fade' }} />
           </Stack.Protected>
         </Stack>
       </ThemeProvider>
