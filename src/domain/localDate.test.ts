@@ -8,6 +8,7 @@ import {
   getWeekdayIndex,
   isSameYear,
   localDateSchema,
+  timestampSchema,
   toLocalTime,
 } from './localDate';
 
@@ -80,4 +81,14 @@ describe('localDateSchema', () => {
       expect(v.safeParse(localDateSchema, date).success).toBe(false);
     },
   );
+});
+
+describe('timestampSchema', () => {
+  it('accepts the output of toISOString', () => {
+    expect(v.is(timestampSchema, '2027-01-10T08:00:00.000Z')).toBe(true);
+  });
+
+  it('rejects an ISO timestamp that Date.parse cannot parse', () => {
+    expect(v.is(timestampSchema, '2027-01-10T08:00:00.000+01')).toBe(false);
+  });
 });

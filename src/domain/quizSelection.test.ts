@@ -177,6 +177,25 @@ describe('practice quiz', () => {
     expect(factIds).toEqual(['space-3', 'space-1']);
   });
 
+  it.each([
+    [0, 20, 20],
+    [0, 20, 10],
+    [6, 14, 10],
+  ])(
+    'repeats %i facts of the previous round in a topic of %i with %i read',
+    (expectedCount, factCount, readCount) => {
+      const topicFacts = createFacts(factCount, ['space']);
+      const readIds = getIds(topicFacts.slice(0, readCount));
+      const askedIds = readIds.slice(0, 10);
+      const state = createDomainState({ facts: topicFacts, days: [createDay(YESTERDAY, readIds)] });
+
+      const factIds = selectPracticeFactIds(state, 'space', createSeededRandom(), askedIds);
+
+      expect(factIds).toHaveLength(10);
+      expect(factIds.filter((id) => askedIds.includes(id))).toHaveLength(expectedCount);
+    },
+  );
+
   it('selects other facts with another seed', () => {
     expect(selectSpaceFactIds({ facts }, 1).sort()).not.toEqual(
       selectSpaceFactIds({ facts }, 2).sort(),

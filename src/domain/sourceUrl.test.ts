@@ -51,6 +51,8 @@ describe('getDisplayUrl', () => {
     ['https://www.example.com/moon/', 'example.com/moon'],
     ['http://example.com', 'example.com'],
     ['https://www2.example.com/a?b=c', 'www2.example.com/a?b=c'],
+    ['https://example.com/wiki/Qu%C3%A9bec', 'example.com/wiki/Québec'],
+    ['https://example.com/100%', 'example.com/100%'],
   ])('shortens %s to %s', (url, expectedText) => {
     expect(getDisplayUrl(url)).toBe(expectedText);
   });

@@ -1,9 +1,10 @@
+import { createFakeServices } from '../../test/fakes/fakeServices';
 import { advanceTimers, launchStore, pollStore, resumeStore } from '../../test/launchStore';
 import { runPurchase } from '../../test/storeFlows';
 import germanMessages from '../i18n/locales/de.json';
 import englishMessages from '../i18n/locales/en.json';
 import { requestNotificationPermission, updateSettings } from './actions/settings';
-import { TRIAL_REMINDER_ID } from './reminderSync';
+import { DAILY_REMINDER_ID, TRIAL_REMINDER_ID } from './reminderSync';
 
 const getTrialNotification = (store) => store.services.notifier.scheduled.get(TRIAL_REMINDER_ID);
 
@@ -51,6 +52,23 @@ describe('trial reminder', () => {
       expect(getTrialNotification(store)).toBeUndefined();
     },
   );
+
+  it('is scheduled although scheduling the daily reminder fails', async () => {
+    const services = createFakeServices({ settings: { reminderOn: true } });
+    const { schedule } = services.notifier;
+    services.notifier.permission = 'granted';
+    services.notifier.schedule = (id, ...args) =>
+      id === DAILY_REMINDER_ID
+        ? Promise.reject(new Error('Scheduling failed'))
+        : schedule(id, ...args);
+    const store = await launchStore({ services });
+
+    await runPurchase(store, 'weekly');
+    await advanceTimers();
+
+    expect(store.getState().hasReminderError).toBe(true);
+    expect(getTrialNotification(store)).toMatchObject({ date: new Date('2027-01-12T08:00Z') });
+  });
 
   it('is not scheduled again after its delivery', async () => {
     const store = await launchSubscribedStore();

@@ -98,6 +98,17 @@ describe('the Library', () => {
     expect(getRowFactIds().sort()).toEqual(['ocean-1', 'ocean-3', 'ocean-4']);
   });
 
+  it('lists a read, unsaved match of a Saved search under "Other facts"', async () => {
+    await renderApp({ data, url: '/library' });
+
+    await fillForm({ 'Search saved facts': 'food' });
+
+    expect(getTexts(/^OTHER FACTS$|^The answer/)).toEqual([
+      'OTHER FACTS',
+      'The answer to food-1 is alpha.',
+    ]);
+  });
+
   it('offers to clear a search without matches', async () => {
     await renderLibrary('My facts', { data: { userFacts: [createUserFact()] } });
 

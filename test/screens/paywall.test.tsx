@@ -206,6 +206,16 @@ describe('a subscription', () => {
     expect(screen.getByText('30 of 25 saved')).toBeOnTheScreen();
   });
 
+  it('asks the user to go online in Settings during the grace period', async () => {
+    const services = await createProServices({}, 'weekly');
+    services.network.isOnline.mockResolvedValue(false);
+    services.clock.setLocalTime('2027-01-14T08:00');
+
+    await renderApp({ services, url: '/settings' });
+
+    expect(screen.getByText(/^Go online to confirm your subscription/)).toBeOnTheScreen();
+  });
+
   it('locks an open Pro screen when the three days of offline grace end', async () => {
     const services = await createProServices({ days }, 'weekly');
     services.network.isOnline.mockResolvedValue(false);

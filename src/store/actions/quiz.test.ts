@@ -39,6 +39,20 @@ describe('startQuiz', () => {
     expect(store.getState().days.get(TODAY).quizSessions).toEqual([session]);
   });
 
+  it('extends an unfinished one-question session to three questions and stores it', async () => {
+    const store = await launchStore();
+    readCards(store, 1);
+    const [firstItem] = openQuiz(store);
+    readCards(store);
+
+    const session = openQuiz(store);
+    const restartedStore = await restartStore(store);
+
+    expect(session).toHaveLength(3);
+    expect(session[0]).toEqual(firstItem);
+    expect(restartedStore.getState().days.get(TODAY).quizSessions).toEqual([session]);
+  });
+
   it('resumes after a restart with the same answers and choice order', async () => {
     const store = await launchStore();
     readCards(store);

@@ -32,6 +32,16 @@ describe('saveFact', () => {
     expect(store.getState().saved.size).toBe(26);
   });
 
+  it('completes a refused save when the user gains Pro', async () => {
+    const store = await launchStoreWithSaves(25);
+    saveFact(store, UNSAVED_FACT_ID);
+
+    await runPurchase(store, 'yearly');
+
+    expect(store.getState().saved.has(UNSAVED_FACT_ID)).toBe(true);
+    expect(store.getState().pendingSaveFactId).toBeNull();
+  });
+
   it('keeps the record of a fact that is already saved, also at the limit', async () => {
     const store = await launchStoreWithSaves(25);
 

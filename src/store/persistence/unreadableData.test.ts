@@ -94,6 +94,22 @@ describe('recovery', () => {
     expect(getUserData(restartedStore)).toEqual(createUserData({ ...STORED_DATA, saved: [] }));
   });
 
+  it('keeps all data after a transient read error', async () => {
+    const services = createFakeServices(STORED_DATA);
+    const { multiGet } = services.storage;
+    services.storage.multiGet = (keys) =>
+      keys.includes(DAYS_KEY) ? Promise.reject(new Error('Database locked')) : multiGet(keys);
+    const store = await launchStore({ services });
+    const launchStatus = store.getState().status;
+    services.storage.multiGet = multiGet;
+
+    await recoverUserData(store);
+    const restartedStore = await restartStore(store);
+
+    expect(launchStatus).toBe('corrupt');
+    expect(getUserData(restartedStore)).toEqual(createUserData(STORED_DATA));
+  });
+
   it('does not repeat onboarding when the settings are unreadable', async () => {
     const store = await launchStoreWithValue('handful/1/settings', '');
 

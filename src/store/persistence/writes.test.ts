@@ -95,6 +95,15 @@ describe('a failed write', () => {
     return store;
   }
 
+  it('is passed to logError', async () => {
+    const store = await launchStoreWithFailedWrites();
+
+    expect(store.services.logError).toHaveBeenCalledWith(
+      'A storage write failed',
+      new Error('Write failed: handful/1/saved/2027-01'),
+    );
+  });
+
   it('sets hasWriteError and keeps the changes in memory while retries fail', async () => {
     const store = await launchStoreWithFailedWrites();
 
