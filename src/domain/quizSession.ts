@@ -21,7 +21,7 @@ export interface QuizQuestion extends QuizItem {
 }
 
 /** `repeatable` means that today's quiz is finished and more items are eligible. */
-export type QuizStatus = 'unavailable' | 'available' | 'unfinished' | 'repeatable' | 'finished';
+type QuizStatus = 'unavailable' | 'available' | 'unfinished' | 'repeatable' | 'finished';
 
 interface QuizSessionState extends ReviewState {
   readonly days: DayRecords;
