@@ -20,7 +20,7 @@ export function PaywallPitch({ reason }: { readonly reason: PaywallReason }): Re
   const isUnverified = useAppState((state) => state.entitlement.willRenew);
   return (
     <View style={[styles.pitch, isTablet && styles.tabletPitch]}>
-      <HeroIllustration emoji={INTERFACE_EMOJI.crown} size={isTablet ? 128 : 80} />
+      <HeroIllustration emoji={INTERFACE_EMOJI.crown} size={isTablet ? 128 : 70} />
       <Text variant="title" content={APP_NAME} isCentered style={styles.name}>
         {APP_NAME}{' '}
         <Text variant="title" content={APP_NAME} color="proText">

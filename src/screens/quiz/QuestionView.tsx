@@ -4,10 +4,10 @@ import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react
 
 import { Chip } from '../../components/Chip';
 import { FactText } from '../../components/FactText';
+import { Gradient } from '../../components/Gradient';
 import { useIsCompact } from '../../components/layout';
 import { ScreenBody } from '../../components/Screen';
 import { TapGuard } from '../../components/TapGuard';
-import { TopicSurface } from '../../components/TopicSurface';
 import { useFactLanguage } from '../../components/useFactLanguage';
 import { useScreenReaderFocus } from '../../components/useScreenReaderFocus';
 import {
@@ -17,6 +17,7 @@ import {
   isAnsweredCorrectly,
 } from '../../domain/dayRecord';
 import { getChoiceText, type QuizQuestion } from '../../domain/quizSession';
+import { TOPIC_GRADIENTS } from '../../theme/gradients';
 import { SPACING } from '../../theme/tokens';
 import { type AnswerResult, QuizChoice } from './QuizChoice';
 import { QuizFeedback } from './QuizFeedback';
@@ -51,7 +52,7 @@ export function QuestionView({
 
   return (
     <ScreenBody ref={scrollRef}>
-      <TopicSurface topicId={fact.topicId} style={styles.card}>
+      <Gradient colors={TOPIC_GRADIENTS[fact.topicId]} style={styles.card}>
         <Chip label={t(`topics.${fact.topicId}`)} />
         <FactText
           ref={questionRef}
@@ -63,7 +64,7 @@ export function QuestionView({
           isCentered
           style={styles.question}
         />
-      </TopicSurface>
+      </Gradient>
       <TapGuard style={styles.choices}>
         {question.choiceOrder.map((choice, index) => (
           <QuizChoice
@@ -101,11 +102,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     padding: SPACING.lg,
   },
   question: { alignSelf: 'stretch' },
   choices: { gap: SPACING.sm },
   // Reserved, so that the choices do not move when the feedback appears.
-  feedbackArea: { minHeight: 164 },
+  feedbackArea: { minHeight: 176 },
 });

@@ -10,7 +10,7 @@ import { useSurfaceStyle } from '../../components/useSurfaceStyle';
 import { getTextDirection } from '../../domain/text';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { useTheme } from '../../theme/ThemeContext';
-import { RADII, SIZES } from '../../theme/tokens';
+import { RADII } from '../../theme/tokens';
 
 const CHOICE_LETTERS = 'ABCD';
 
@@ -86,6 +86,6 @@ export function QuizChoice({
 }
 
 const styles = StyleSheet.create({
-  choice: { minHeight: SIZES.button, borderWidth: 1.5, paddingHorizontal: 14, paddingVertical: 6 },
+  choice: { borderWidth: 1.5, paddingHorizontal: 14, paddingVertical: 6 },
   marker: { minWidth: 30, minHeight: 30, borderRadius: RADII.pill },
 });
