@@ -21,7 +21,7 @@ export const userFactSchema = v.pipe(
   v.object({
     id: v.string(),
     topicId: topicIdSchema,
-    text: createTextSchema(MAX_LENGTHS.text),
+    text: v.pipe(createTextSchema(MAX_LENGTHS.text), v.nonEmpty()),
     sourceTitle: v.optional(createTextSchema(MAX_LENGTHS.sourceTitle)),
     sourceUrl: v.optional(v.pipe(createTextSchema(MAX_LENGTHS.sourceUrl), v.check(isWebUrl))),
     question: v.optional(createTextSchema(MAX_LENGTHS.question)),
