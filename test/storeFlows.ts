@@ -22,9 +22,12 @@ export function getUnreadCardIds(store) {
 /** The fact ids that History lists under each date, most recent first. */
 export function getHistoryIdsByDate(store) {
   const state = store.getState();
-  return Object.fromEntries(
-    groupHistory(state, state.days).map(({ date, facts }) => [date, facts.map((fact) => fact.id)]),
-  );
+  const entries = [];
+  for (const row of groupHistory(state, state.days)) {
+    if (typeof row === 'string') entries.push([row, []]);
+    else entries.at(-1)[1].push(row.id);
+  }
+  return Object.fromEntries(entries);
 }
 
 export function getCompletedDates(store) {

@@ -31,6 +31,7 @@ export interface Catalogue {
   /** Every fact, retired ones included. */
   readonly factsById: ReadonlyMap<string, Fact>;
   readonly activeFacts: readonly Fact[];
+  readonly retiredFactIds: readonly string[];
   readonly activeFactsByTopic: Readonly<Record<TopicId, readonly Fact[]>>;
   readonly packVersion: number;
 }
@@ -47,6 +48,7 @@ export function createCatalogue(facts: readonly Fact[]): Catalogue {
   return {
     factsById: indexBy(facts, (fact) => fact.id),
     activeFacts,
+    retiredFactIds: facts.filter((fact) => fact.retired).map((fact) => fact.id),
     activeFactsByTopic,
     packVersion: facts.reduce((version, fact) => Math.max(version, fact.packVersion), 1),
   };

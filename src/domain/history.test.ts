@@ -1,11 +1,15 @@
-import { createDomainState, getIds } from '../../test/domainState';
+import { createDomainState } from '../../test/domainState';
 import { createDay, createFact, createUserFact, TODAY, YESTERDAY } from '../../test/factories';
 import { groupHistory, searchHistory } from './history';
 import { parseQuery } from './search';
 
-function getGroups(overrides) {
+function getRows(overrides) {
   const state = createDomainState(overrides);
   return groupHistory(state, state.days);
+}
+
+function getRowKeys(rows) {
+  return rows.map((row) => row.id ?? row);
 }
 
 describe('groupHistory', () => {
@@ -16,10 +20,14 @@ describe('groupHistory', () => {
       createDay('2026-12-31', ['space-2']),
     ];
 
-    expect(getGroups({ days }).map(({ date, facts }) => [date, getIds(facts)])).toEqual([
-      ['2027-01-10', ['art-1', 'food-1']],
-      ['2027-01-09', ['space-1']],
-      ['2026-12-31', ['space-2']],
+    expect(getRowKeys(getRows({ days }))).toEqual([
+      '2027-01-10',
+      'art-1',
+      'food-1',
+      '2027-01-09',
+      'space-1',
+      '2026-12-31',
+      'space-2',
     ]);
   });
 
@@ -28,25 +36,25 @@ describe('groupHistory', () => {
     ['only a deleted fact', createDay(TODAY, ['deleted'])],
     ['an empty set', createDay(TODAY, [])],
   ])('omits a date with %s', (_, day) => {
-    expect(getGroups({ days: [day] })).toEqual([]);
+    expect(getRows({ days: [day] })).toEqual([]);
   });
 
   it('scenario travel west: groups by the stored date, not by the timestamp', () => {
     const readEvents = [{ factId: 'space-1', readAt: '2027-01-10T22:00:00.000Z', via: 'daily' }];
 
-    const groups = getGroups({ days: [{ ...createDay('2027-01-11', ['space-1']), readEvents }] });
+    const rows = getRows({ days: [{ ...createDay('2027-01-11', ['space-1']), readEvents }] });
 
-    expect(groups).toMatchObject([{ date: '2027-01-11' }]);
+    expect(getRowKeys(rows)).toEqual(['2027-01-11', 'space-1']);
   });
 
   it('scenario pack update: keeps retired facts and user facts, and skips an unknown id', () => {
-    const [group] = getGroups({
+    const rows = getRows({
       facts: [createFact({ id: 'retired', retired: true })],
       userFacts: [createUserFact()],
       days: [createDay(TODAY, ['retired', 'unknown', 'user-1'])],
     });
 
-    expect(getIds(group.facts)).toEqual(['user-1', 'retired']);
+    expect(getRowKeys(rows)).toEqual([TODAY, 'user-1', 'retired']);
   });
 });
 
@@ -59,8 +67,8 @@ describe('searchHistory', () => {
     ['ocean', ['2027-01-09', 'ocean-1']],
     ['volcano', []],
   ])('lists the matches of %j under their dates', (query, expectedRows) => {
-    const rows = searchHistory(getGroups({ days }), parseQuery(query));
+    const rows = searchHistory(getRows({ days }), parseQuery(query));
 
-    expect(rows.map((row) => row.date ?? row.id)).toEqual(expectedRows);
+    expect(getRowKeys(rows)).toEqual(expectedRows);
   });
 });

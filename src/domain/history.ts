@@ -1,39 +1,43 @@
-import { type DayRecords, sortDays } from './dayRecord';
+import { type DayRecords, type ReadEvent, sortDays } from './dayRecord';
 import { type AnyFact, type FactSources, findFact } from './fact';
 import type { LocalDate } from './localDate';
 import { createMatcher } from './search';
 
-export interface HistoryGroup {
-  readonly date: LocalDate;
-  readonly facts: readonly AnyFact[];
-}
+/** A date heads the facts that follow it. The list is flat, as a virtualized list needs it. */
+export type HistoryRow = LocalDate | AnyFact;
 
 /** Every read fact under its stored date, most recent first. */
-export function groupHistory(sources: FactSources, days: DayRecords): HistoryGroup[] {
-  const groups: HistoryGroup[] = [];
+export function groupHistory(sources: FactSources, days: DayRecords): HistoryRow[] {
+  const rows: HistoryRow[] = [];
+  const addFact = ({ factId }: ReadEvent): void => {
+    const fact = findFact(sources, factId);
+    if (fact) rows.push(fact);
+  };
   sortDays(days).forEach(({ date, readEvents }) => {
-    // One loop: map, filter and reverse take over a frame after ten years of use.
-    const facts: AnyFact[] = [];
-    for (let index = readEvents.length - 1; index >= 0; index -= 1) {
-      const event = readEvents[index];
-      const fact = event && findFact(sources, event.factId);
-      if (fact) facts.push(fact);
-    }
-    if (facts.length > 0) groups.push({ date, facts });
+    const previousRowCount = rows.length;
+    readEvents.forEach(addFact);
+    if (rows.length > previousRowCount) rows.push(date);
   });
-  return groups.reverse();
+  return rows.reverse();
 }
 
-/** The facts that match `terms` as one flat list, in which each group precedes its matches. */
+/** The facts that match `terms`, with the dates that have a match. */
 export function searchHistory(
-  groups: readonly HistoryGroup[],
+  rows: readonly HistoryRow[],
   terms: readonly string[],
-): (HistoryGroup | AnyFact)[] {
+): readonly HistoryRow[] {
+  if (terms.length === 0) return rows;
   const isMatch = createMatcher(terms);
-  const rows: (HistoryGroup | AnyFact)[] = [];
-  groups.forEach((group) => {
-    const matches = group.facts.filter(isMatch);
-    if (matches.length > 0) rows.push(group, ...matches);
+  const matches: HistoryRow[] = [];
+  let pendingDate: LocalDate | null = null;
+  rows.forEach((row) => {
+    if (typeof row === 'string') {
+      pendingDate = row;
+    } else if (isMatch(row)) {
+      if (pendingDate) matches.push(pendingDate);
+      pendingDate = null;
+      matches.push(row);
+    }
   });
-  return rows;
+  return matches;
 }

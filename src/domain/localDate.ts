@@ -23,7 +23,8 @@ export const localDateSchema = v.pipe(
 export const timestampSchema = v.custom<string>(
   (value) =>
     typeof value === 'string' &&
-    v.ISO_TIMESTAMP_REGEX.test(value) &&
+    value.length === 'YYYY-MM-DDTHH:mm:ss.sssZ'.length &&
+    value.endsWith('Z') &&
     !Number.isNaN(Date.parse(value)),
   'Expected an ISO timestamp',
 );

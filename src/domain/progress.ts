@@ -7,11 +7,11 @@ import {
   isDayCompleted,
   type QuizItem,
 } from './dayRecord';
-import { type Catalogue, type FactSources, findFact, isQuizFact } from './fact';
+import { type Catalogue, findFact, findFacts, isQuizFact } from './fact';
 import { addLocalDays, getWeekdayIndex, type LocalDate } from './localDate';
 import type { ReviewState } from './quizSelection';
 import { MASTERED_BOX } from './review';
-import type { TopicId } from './topics';
+import { mapTopics, type TopicId } from './topics';
 import type { UserData } from './userData';
 
 const DAYS_PER_WEEK = 7;
@@ -22,6 +22,7 @@ export interface ProgressTotals {
   /** 0 to 1; null before the first answer. */
   readonly quizAccuracy: number | null;
   readonly masteredCount: number;
+  readonly progressByTopic: ProgressByTopic;
 }
 
 interface UserDataSummary {
@@ -31,10 +32,12 @@ interface UserDataSummary {
   readonly userFactCount: number;
 }
 
-export interface TopicProgress {
+interface TopicProgress {
   readonly readCount: number;
   readonly factCount: number;
 }
+
+export type ProgressByTopic = Readonly<Record<TopicId, TopicProgress>>;
 
 export type ActivityLevel = 'none' | 'partial' | 'completed';
 
@@ -54,21 +57,19 @@ function computeQuizAccuracy(days: DayRecords): number | null {
   return answerCount > 0 ? correctCount / answerCount : null;
 }
 
-/** Deleted user facts and unknown ids are not counted. */
-function countExistingFacts(
-  { catalogue, userFacts }: FactSources,
-  factIds: ReadonlySet<string>,
-): number {
-  const { factsById } = catalogue;
-  return [...factIds].filter((id) => factsById.has(id) || userFacts.has(id)).length;
-}
-
 export function computeProgressTotals(state: ReadingState & ReviewState): ProgressTotals {
   const masteredItems = [...state.reviewItems.values()].filter(
     (item) => item.box >= MASTERED_BOX && isQuizFact(findFact(state, item.factId)),
   );
+  const progressByTopic = computeProgressByTopic(state);
+  const activeReadCount = Object.values(progressByTopic).reduce(
+    (sum, topic) => sum + topic.readCount,
+    0,
+  );
+  const otherFactIds = [...state.catalogue.retiredFactIds, ...state.userFacts.keys()];
   return {
-    readCount: countExistingFacts(state, state.readFactIds),
+    progressByTopic,
+    readCount: activeReadCount + otherFactIds.filter((id) => state.readFactIds.has(id)).length,
     quizAccuracy: computeQuizAccuracy(state.days),
     masteredCount: masteredItems.length,
   };
@@ -81,22 +82,18 @@ export function summarizeUserData(
   const sources = { catalogue, userFacts };
   return {
     completedDayCount: [...days.values()].filter((day) => day.dailySet?.completed).length,
-    readCount: countExistingFacts(sources, collectReadFactIds(days)),
-    savedCount: countExistingFacts(sources, new Set(saved.keys())),
+    readCount: findFacts(sources, [...collectReadFactIds(days)]).length,
+    savedCount: findFacts(sources, [...saved.keys()]).length,
     userFactCount: userFacts.size,
   };
 }
 
-export function computeTopicProgress(
-  catalogue: Catalogue,
-  readFactIds: ReadonlySet<string>,
-  topicId: TopicId,
-): TopicProgress {
-  const facts = catalogue.activeFactsByTopic[topicId];
-  return {
-    readCount: facts.filter((fact) => readFactIds.has(fact.id)).length,
-    factCount: facts.length,
-  };
+export function computeProgressByTopic({ catalogue, readFactIds }: ReadingState): ProgressByTopic {
+  return mapTopics((topicId) => {
+    const facts = catalogue.activeFactsByTopic[topicId];
+    const readCount = facts.filter((fact) => readFactIds.has(fact.id)).length;
+    return { readCount, factCount: facts.length };
+  });
 }
 
 function getActivityLevel(days: DayRecords, date: LocalDate): ActivityLevel {

@@ -33,9 +33,13 @@ function createTextMatcher([term, ...otherTerms]: readonly string[]): (text: str
 
 /** A test for the facts that hold every term in their text, publisher or source title. */
 export function createMatcher(terms: readonly string[]): (fact: AnyFact) => boolean {
-  if (terms.length === 0) return () => true;
-  const hasEveryTerm = createTextMatcher(terms);
-  return (fact) => hasEveryTerm(searchTextByFact.get(fact) ?? indexFact(fact));
+  const [firstTerm, ...otherTerms] = terms;
+  if (firstTerm === undefined) return () => true;
+  const hasOtherTerms = createTextMatcher(otherTerms);
+  return (fact) => {
+    const text = searchTextByFact.get(fact) ?? indexFact(fact);
+    return text.includes(firstTerm) && hasOtherTerms(text);
+  };
 }
 
 export function searchFacts<F extends AnyFact>(facts: readonly F[], terms: readonly string[]): F[] {

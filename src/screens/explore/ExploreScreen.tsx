@@ -7,14 +7,15 @@ import { ProBanner } from '../../components/ProBanner';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { TopicGrid, TopicTile } from '../../components/TopicTile';
+import { computeProgressByTopic } from '../../domain/progress';
 import { TOPIC_IDS } from '../../domain/topics';
-import { useTopicProgress } from '../../hooks/useTopicProgress';
+import { useReadingState } from '../../hooks/useReadingState';
 import { useAppState } from '../../store/StoreContext';
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
   const isPro = useAppState((state) => state.isPro);
-  const progressByTopic = useTopicProgress();
+  const progressByTopic = computeProgressByTopic(useReadingState());
   return (
     <Screen isTab>
       <TabHeader

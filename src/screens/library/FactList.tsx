@@ -5,21 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { ScreenBody } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { AnyFact } from '../../domain/fact';
-import type { HistoryGroup } from '../../domain/history';
+import type { HistoryRow } from '../../domain/history';
 import { SPACING } from '../../theme/tokens';
 import { DateHeading } from './DateHeading';
 import { SaveableFactRow } from './SaveableFactRow';
 
-export type FactListItem = AnyFact | Pick<HistoryGroup, 'date'> | { readonly heading: string };
+export type FactListItem = HistoryRow | { readonly heading: string };
 
 function getItemKey(item: FactListItem): string {
-  if ('date' in item) return item.date;
+  if (typeof item === 'string') return item;
   return 'heading' in item ? item.heading : item.id;
 }
 
 function renderItemContent(item: FactListItem, terms: readonly string[]): ReactNode {
-  if ('date' in item) return <DateHeading date={item.date} />;
+  if (typeof item === 'string') return <DateHeading date={item} />;
   if ('heading' in item) return <SectionLabel>{item.heading}</SectionLabel>;
   return <SaveableFactRow fact={item} terms={terms} />;
 }
@@ -56,7 +55,7 @@ export function FactList({ items, terms = [], header, emptyState }: FactListProp
       ref={listRef}
       data={items}
       keyExtractor={getItemKey}
-      getItemType={(item) => ('id' in item ? 'fact' : 'heading')}
+      getItemType={(item) => (typeof item !== 'string' && 'id' in item ? 'fact' : 'heading')}
       renderItem={({ item }) => <Cell>{renderItemContent(item, terms)}</Cell>}
       ListHeaderComponent={<Cell>{header}</Cell>}
       // New rows are added at the top, where they must be visible.

@@ -11,17 +11,17 @@ import { LibraryList, type QueryProps } from './LibraryList';
 export function HistorySegment(props: QueryProps): ReactNode {
   const { t } = useTranslation();
   const state = useReadingState();
-  const groups = useMemo(() => groupHistory(state, state.days), [state]);
+  const rows = useMemo(() => groupHistory(state, state.days), [state]);
   const unreadFacts = useMemo(
     () => filterReadAheadFacts(state, state.catalogue.activeFacts),
     [state],
   );
-  if (groups.length === 0) return <EmptySegment segment="history" onAction={openToday} />;
+  if (rows.length === 0) return <EmptySegment segment="history" onAction={openToday} />;
   return (
     <LibraryList
       {...props}
       searchLabel={t('library.history.search')}
-      findItems={(terms) => searchHistory(groups, terms)}
+      findItems={(terms) => searchHistory(rows, terms)}
       otherFacts={unreadFacts}
     />
   );

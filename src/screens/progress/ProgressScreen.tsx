@@ -31,7 +31,7 @@ export function ProgressScreen(): ReactNode {
         <>
           <ProgressSummary totals={totals} />
           <Heatmap />
-          <TopicBreakdown />
+          <TopicBreakdown progressByTopic={totals.progressByTopic} />
           <Text variant="caption" color="secondaryText" isCentered>
             {t('progress.masteredHint')}
           </Text>

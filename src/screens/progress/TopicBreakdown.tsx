@@ -7,16 +7,20 @@ import { layout } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
+import type { ProgressByTopic } from '../../domain/progress';
 import { TOPIC_IDS } from '../../domain/topics';
-import { useTopicProgress } from '../../hooks/useTopicProgress';
 import { TOPIC_GRADIENTS } from '../../theme/gradients';
 import { useTheme } from '../../theme/ThemeContext';
 import { SIZES, SPACING } from '../../theme/tokens';
 
-export function TopicBreakdown(): ReactNode {
+interface TopicBreakdownProps {
+  readonly progressByTopic: ProgressByTopic;
+}
+
+export function TopicBreakdown({ progressByTopic }: TopicBreakdownProps): ReactNode {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const progressByTopic = useTopicProgress();
+
   const rows = TOPIC_IDS.map((topicId) => ({ topicId, ...progressByTopic[topicId] })).sort(
     (first, second) => second.readCount - first.readCount,
   );
