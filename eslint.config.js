@@ -46,7 +46,11 @@ module.exports = [
   ...expoConfig,
   {
     plugins: { 'simple-import-sort': importSort },
-    rules: { 'simple-import-sort/imports': 'error', 'no-empty': 'error' },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      curly: ['error', 'multi-line'],
+      'no-empty': 'error',
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },

@@ -142,8 +142,9 @@ export function createFakeBilling({
       await assertOnline();
       if (outcome === 'timeout' || outcome === 'lateSuccess') {
         await waitForDelay(PURCHASE_TIMEOUT_MS);
-        if (outcome === 'lateSuccess')
+        if (outcome === 'lateSuccess') {
           setTimeout(() => startSubscription(planId), LATE_SUCCESS_DELAY_MS);
+        }
         return { status: 'timedOut' };
       }
       await waitForDelay(PURCHASE_DELAY_MS);

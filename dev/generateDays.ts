@@ -53,8 +53,9 @@ export function generateDays({ catalogue, lastDate, dayCount, random }: UsageOpt
     );
     for (const answer of session) {
       const item = reviewItems.get(answer.factId);
-      if (item)
+      if (item) {
         reviewItems.set(item.factId, gradeReviewItem(item, isAnsweredCorrectly(answer), date));
+      }
     }
 
     const dailySet = { factIds, drawnAt: readAt, completed: true };

@@ -28,8 +28,9 @@ test('two days of reading, with a reload between them, give ten facts and a stre
 }) => {
   const pageErrors = collectPageErrors(page);
   await launchApp(page, { data: null });
-  for (const name of ['Get started', 'Continue with 16 topics', 'Continue', 'Skip'])
+  for (const name of ['Get started', 'Continue with 16 topics', 'Continue', 'Skip']) {
     await clickControl(page, name);
+  }
   await readDailySet(page);
   await takeQuiz(page);
 

@@ -50,8 +50,9 @@ export async function pressTwice(firstControl, secondControl = firstControl) {
 
 export function fillForm(textByLabel) {
   return runAndSettle(() => {
-    for (const [label, text] of Object.entries(textByLabel))
+    for (const [label, text] of Object.entries(textByLabel)) {
       fireEvent.changeText(screen.getByLabelText(label), text);
+    }
   });
 }
 

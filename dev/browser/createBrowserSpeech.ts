@@ -9,9 +9,9 @@ export function createBrowserSpeech(speech: Speech): Speech {
     speak(text, options) {
       return new Promise((resolve, reject) => {
         endUtterance = resolve;
-        if (speechSynthesis.getVoices().length > 0)
+        if (speechSynthesis.getVoices().length > 0) {
           speech.speak(text, options).then(resolve, reject);
-        else setTimeout(resolve, (text.length * MS_PER_CHARACTER) / options.rate);
+        } else setTimeout(resolve, (text.length * MS_PER_CHARACTER) / options.rate);
       });
     },
     stop() {

@@ -17,8 +17,9 @@ for (const platform of PLATFORMS) {
   const sources: string[] = JSON.parse(
     readExportedFile(`${fileMetadata[platform].bundle}.map`),
   ).sources;
-  if (!sources.includes(ENTRY_SOURCE))
+  if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`The ${platform} source map does not list ${ENTRY_SOURCE}`);
+  }
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {

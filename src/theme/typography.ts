@@ -54,8 +54,9 @@ interface FontStyle {
 /** Montserrat covers Latin scripts; the others use the system font without letter spacing. */
 export function getFontStyle(variant: TextVariant, isLatinScript: boolean): FontStyle {
   const { weight, fontSize, lineHeight, letterSpacing }: TypeStyle = TYPE_STYLES[variant];
-  if (isLatinScript)
+  if (isLatinScript) {
     return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, letterSpacing };
+  }
   const minLineHeight = Math.round(fontSize * SYSTEM_FONT_MIN_LINE_HEIGHT);
   return { fontWeight: weight, fontSize, lineHeight: Math.max(lineHeight, minLineHeight) };
 }

@@ -87,12 +87,14 @@ describe('German at 320 points wide and 200% text', () => {
 
     expectTextToScaleAndScroll(fact.text);
     expect(getControl('Example Press', 'link')).toBeEnabled();
-    for (const key of ['save', 'share', 'readAloud', 'finish'])
+    for (const key of ['save', 'share', 'readAloud', 'finish']) {
       expect(getControl(german.fact[key])).toBeEnabled();
+    }
 
     await pressControl(german.fact.moreActions);
-    for (const key of ['reduce', 'hideTopic', 'copy', 'flag'])
+    for (const key of ['reduce', 'hideTopic', 'copy', 'flag']) {
       expectTextToScaleAndScroll(german.menu[key]);
+    }
   });
 
   it('scenario large text: the question, the choices and the feedback scroll in full', async () => {

@@ -124,8 +124,9 @@ describe('the Library', () => {
     await pressControl('The answer to space-1 is alpha.');
 
     expect(screen).toHavePathname('/fact/space-1');
-    for (const name of ['Remove from Saved', 'Share', 'Read aloud', 'More actions', 'Source'])
+    for (const name of ['Remove from Saved', 'Share', 'Read aloud', 'More actions', 'Source']) {
       expect(getControl(name)).toBeEnabled();
+    }
   });
 });
 

@@ -211,8 +211,9 @@ describe('Progress', () => {
 
     expect(screen.getByText('1 day')).toBeOnTheScreen();
     expect(screen.getByText('Best streak: 3 days')).toBeOnTheScreen();
-    for (const label of ['Facts read: 5', 'Quiz accuracy: 75%', 'Well known: 1', '5 days done'])
+    for (const label of ['Facts read: 5', 'Quiz accuracy: 75%', 'Well known: 1', '5 days done']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
     expect(getTexts(/^(Ocean|Food|[1-4] of 4)$/)).toEqual(['Ocean', '3 of 4', 'Food', '2 of 4']);
   });
 });

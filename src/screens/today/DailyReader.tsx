@@ -45,8 +45,9 @@ export function DailyReader({ cards }: { readonly cards: DailyCards }): ReactNod
   function finishSet(): void {
     const setDate = store.getState().today;
     refreshDate(store);
-    if (store.getState().today !== setDate)
+    if (store.getState().today !== setDate) {
       showToast({ message: t('today.finishedAfterMidnight') });
+    }
   }
 
   function showNextCard(): void {

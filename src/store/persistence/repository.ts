@@ -41,8 +41,9 @@ export function createRepository(
     const liveGenerations = [manifest.generation, ...manifest.retainedGenerations];
     for (const key of [...storedKeys, ...queue.getPendingKeys()]) {
       const generation = getKeyGeneration(key);
-      if (generation !== undefined && !liveGenerations.includes(generation))
+      if (generation !== undefined && !liveGenerations.includes(generation)) {
         queue.enqueue(key, null);
+      }
     }
   }
 
