@@ -22,6 +22,8 @@ module.exports = {
   // The first rendered test of a run with a cold cache also transforms the whole app.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  // A worker with a large heap takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
