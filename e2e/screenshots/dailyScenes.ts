@@ -30,6 +30,7 @@ export const DAILY_SCENES = {
       await pressRow('menu.flagCaption');
     },
   },
+  'today-offline': { devSettings: { isOffline: true }, run: ({ openSource }) => openSource() },
   'today-share': { run: ({ pressControl }) => pressControl('fact.share') },
   'today-trial-ending': { storedValues: createTrialValues('2027-01-10T20:00:00.000Z') },
   'today-done': { data: createLongTermUserData({ readCount: 5 }) },

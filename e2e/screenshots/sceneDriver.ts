@@ -15,6 +15,7 @@ export function createSceneDriver(page, t) {
         .click(),
     fillField: (key, text) =>
       page.getByLabel(t(key), { exact: true }).and(page.locator('input, textarea')).fill(text),
+    openSource: () => page.getByRole('link').click(),
     waitForText: (key) => page.getByText(t(key)).waitFor(),
     async answerQuestions(count) {
       for (let index = 0; index < count; index += 1) {

@@ -72,6 +72,12 @@ export const SETUP_SCENES = {
     },
     devSettings: { isMailAppMissing: true },
   },
+  'flags-delete': {
+    url: '/flags',
+    data: { flags: [createFlagReport({ factId: SHORTEST_FACT_ID })] },
+    devSettings: { isMailAppMissing: true },
+    run: ({ pressControl }) => pressControl('flagQueue.delete'),
+  },
   'flags-empty': { url: '/flags' },
   backup: { url: '/backup' },
   'backup-confirm': { url: '/backup', run: ({ pickBackupFile }) => pickBackupFile(backupText) },

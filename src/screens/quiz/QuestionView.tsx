@@ -18,7 +18,7 @@ import {
 } from '../../domain/dayRecord';
 import { getChoiceText, type QuizQuestion } from '../../domain/quizSession';
 import { TOPIC_GRADIENTS } from '../../theme/gradients';
-import { SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { type AnswerResult, QuizChoice } from './QuizChoice';
 import { QuizFeedback } from './QuizFeedback';
 
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.lg,
+    borderRadius: RADII.card,
   },
   question: { alignSelf: 'stretch' },
   choices: { gap: SPACING.sm },
