@@ -10,7 +10,7 @@ interface SaveToggle {
   readonly toggleSave: () => void;
 }
 
-/** At the free limit, saving opens the paywall, which completes the save after a purchase. */
+/** At the free limit, saving opens the paywall, and a purchase then completes the save. */
 export function useSaveToggle(factId: string): SaveToggle {
   const { t } = useTranslation();
   const store = useAppStore();

@@ -2,6 +2,7 @@ import { createFacts, createSaved } from '../../../test/factories';
 import { launchStore, restartStore, resumeStore } from '../../../test/launchStore';
 import { runPurchase } from '../../../test/storeFlows';
 import { putSave, removeSave, saveFact } from './saves';
+import { eraseUserData } from './userData';
 
 const UNSAVED_FACT_ID = 'records-4';
 
@@ -40,6 +41,16 @@ describe('saveFact', () => {
 
     expect(store.getState().saved.has(UNSAVED_FACT_ID)).toBe(true);
     expect(store.getState().pendingSaveFactId).toBeNull();
+  });
+
+  it('does not complete a refused save after the data is erased', async () => {
+    const store = await launchStoreWithSaves(25);
+    saveFact(store, UNSAVED_FACT_ID);
+    await eraseUserData(store);
+
+    await runPurchase(store, 'yearly');
+
+    expect(store.getState().saved.size).toBe(0);
   });
 
   it('keeps the record of a fact that is already saved, also at the limit', async () => {

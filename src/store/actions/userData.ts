@@ -10,7 +10,12 @@ function createDefaults(store: AppStore): UserData {
 }
 
 function activateUserData(store: AppStore, data: UserData): void {
-  store.setState({ ...data, ...deriveState(data.days, store.services.clock), status: 'ready' });
+  store.setState({
+    ...data,
+    ...deriveState(data.days, store.services.clock),
+    status: 'ready',
+    pendingSaveFactId: null,
+  });
   refreshDailySet(store);
   void refreshEntitlement(store);
 }
