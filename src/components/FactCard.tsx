@@ -40,15 +40,14 @@ export function FactCard({ fact, isCurrent, onOpenMenu, onOpenSource }: FactCard
       >
         <View style={styles.header}>
           <Chip label={t(`topics.${fact.topicId}`)} />
-          <View style={styles.menuButton}>
-            <IconButton
-              icon="ellipsis"
-              color="onGradient"
-              isPlain
-              label={t('fact.moreActions')}
-              onPress={onOpenMenu}
-            />
-          </View>
+          <IconButton
+            icon="ellipsis"
+            color="onGradient"
+            isPlain
+            label={t('fact.moreActions')}
+            onPress={onOpenMenu}
+            style={styles.menuButton}
+          />
         </View>
         <FlexibleIllustration emoji={getFactEmoji(fact)} />
         {isRetired(fact) && (

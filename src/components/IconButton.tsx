@@ -8,17 +8,17 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface RoundButtonProps extends Omit<TouchableProps, 'style'> {
+interface RoundButtonProps extends TouchableProps {
   /** Leaves out the circle around the icon. */
   readonly isPlain?: boolean;
 }
 
-export function RoundButton({ isPlain = false, ...props }: RoundButtonProps): ReactNode {
+export function RoundButton({ isPlain = false, style, ...props }: RoundButtonProps): ReactNode {
   const { colors } = useTheme();
   const circleStyle = { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 };
   return (
     <Touchable
-      style={[styles.button, !isPlain && circleStyle, props.disabled && styles.disabled]}
+      style={[styles.button, !isPlain && circleStyle, props.disabled && styles.disabled, style]}
       {...props}
     />
   );

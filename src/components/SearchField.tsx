@@ -35,15 +35,14 @@ export function SearchField({ label, query, onChange, autoFocus }: SearchFieldPr
           style={styles.input}
         />
         {query !== '' && (
-          <View style={styles.clearButton}>
-            <IconButton
-              icon="close"
-              color="secondaryText"
-              isPlain
-              label={t('search.clear')}
-              onPress={() => onChange('')}
-            />
-          </View>
+          <IconButton
+            icon="close"
+            color="secondaryText"
+            isPlain
+            label={t('search.clear')}
+            onPress={() => onChange('')}
+            style={styles.clearButton}
+          />
         )}
       </View>
     </View>

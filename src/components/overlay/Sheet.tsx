@@ -22,15 +22,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     <Overlay placement="sheet" onDismiss={onClose}>
       <View style={[layout.row, styles.header]}>
         <Heading style={layout.fill}>{title}</Heading>
-        <View style={styles.closeButton}>
-          <IconButton
-            icon="close"
-            color="secondaryText"
-            isPlain
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </View>
+        <IconButton
+          icon="close"
+          color="secondaryText"
+          isPlain
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
       </View>
       {children}
     </Overlay>
