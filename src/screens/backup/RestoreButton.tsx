@@ -10,7 +10,7 @@ import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { pickBackup } from '../../store/actions/backup';
 import { restoreUserData } from '../../store/actions/userData';
-import { useAppStore } from '../../store/StoreContext';
+import { useAppState, useAppStore } from '../../store/StoreContext';
 import { DataSummary } from './DataSummary';
 import { ReplaceDataDialog } from './ReplaceDataDialog';
 
@@ -20,6 +20,7 @@ export function RestoreButton({ variant }: Pick<ButtonProps, 'variant'>): ReactN
   const store = useAppStore();
   const showToast = useToast();
   const formatTimestamp = useFormatTimestamp();
+  const hasData = useAppState((state) => state.settings.onboarded || state.status !== 'ready');
   const [result, setResult] = useState<BackupParseResult | null>(null);
   const closeDialog = (): void => setResult(null);
   const pickTask = useAsyncTask(async () => {
@@ -58,7 +59,8 @@ export function RestoreButton({ variant }: Pick<ButtonProps, 'variant'>): ReactN
         <ReplaceDataDialog
           title={t('backup.confirmTitle')}
           message={t('backup.confirmMessage', { date: formatTimestamp(result.backup.exportedAt) })}
-          confirmLabel={t('backup.confirm')}
+          confirmLabel={t(hasData ? 'backup.confirm' : 'common.continue')}
+          isDestructive={hasData}
           replaceData={() => restoreData(result.backup.data)}
           onCancel={closeDialog}
         >
