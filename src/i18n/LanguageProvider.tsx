@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import type { Locale } from '../domain/settings';
-import { createI18n } from './createI18n';
+import { getI18n } from './createI18n';
 import { createFormatters, type Formatters } from './formatters';
 import { type Language, LANGUAGES } from './languages';
 
@@ -23,7 +23,6 @@ export function LanguageProvider({
   uses24HourClock,
   children,
 }: LanguageProviderProps): ReactNode {
-  const i18n = useMemo(() => createI18n(locale), [locale]);
   const language = useMemo(
     () => ({
       locale,
@@ -33,7 +32,7 @@ export function LanguageProvider({
     [locale, uses24HourClock],
   );
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={getI18n(locale)}>
       <LanguageContext value={language}>{children}</LanguageContext>
     </I18nextProvider>
   );

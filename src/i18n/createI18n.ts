@@ -25,3 +25,11 @@ export function createI18n(locale: Locale): i18n {
   });
   return instance;
 }
+
+const instancesByLocale: Partial<Record<Locale, i18n>> = {};
+
+/** The instance for `locale` that the screens and the notifications share. */
+export function getI18n(locale: Locale): i18n {
+  instancesByLocale[locale] ??= createI18n(locale);
+  return instancesByLocale[locale];
+}

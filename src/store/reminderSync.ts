@@ -7,7 +7,7 @@ import {
   getTrialConversionTime,
   getTrialReminderTime,
 } from '../domain/reminders';
-import { createI18n } from '../i18n/createI18n';
+import { getI18n } from '../i18n/createI18n';
 import type { Unsubscribe } from '../services/types';
 import { updateSettings } from './actions/settings';
 import type { AppState } from './appState';
@@ -47,7 +47,7 @@ async function syncReminders(store: AppStore): Promise<void> {
   const { notifier } = store.services;
   const notificationPermission = await notifier.getPermission();
   const { locale, reminderOn } = store.getState().settings;
-  const { t } = createI18n(locale);
+  const { t } = getI18n(locale);
   store.setState({ notificationPermission });
   if (notificationPermission === 'granted') {
     await notifier.setChannelName(t('notifications.channel'));

@@ -1,5 +1,5 @@
 import type { Settings } from '../../domain/settings';
-import { createI18n } from '../../i18n/createI18n';
+import { getI18n } from '../../i18n/createI18n';
 import type { AppStore } from '../appStore';
 import { refreshDailySet } from './day';
 
@@ -17,7 +17,7 @@ export function completeOnboarding(store: AppStore): void {
 /** Resolves to true if notifications are allowed. */
 export async function requestNotificationPermission(store: AppStore): Promise<boolean> {
   const { notifier } = store.services;
-  const { t } = createI18n(store.getState().settings.locale);
+  const { t } = getI18n(store.getState().settings.locale);
   try {
     await notifier.setChannelName(t('notifications.channel'));
     const notificationPermission = await notifier.requestPermission();
