@@ -72,6 +72,7 @@ export function getQuizStatus(state: QuizSessionState): QuizStatus {
 /** The unfinished session or a new one, topped up with eligible items. Empty if there are none. */
 export function getNextSession(state: QuizSessionState, random: RandomGenerator): QuizItem[] {
   const storedItems = findUnfinishedSession(state) ?? [];
+  if (storedItems.length === QUIZ_LENGTH) return storedItems;
   const newFactIds = selectQuizFactIds(state).filter(
     (factId) => !storedItems.some((item) => item.factId === factId),
   );

@@ -24,7 +24,7 @@ export function parseQuery(query: string): string[] {
     .sort((first, second) => second.length - first.length);
 }
 
-/** Chained tests take half the time of `terms.every`, which allocates a closure for each text. */
+/** Chains the tests once, whereas `terms.every` would allocate a closure for each text. */
 function createTextMatcher([term, ...otherTerms]: readonly string[]): (text: string) => boolean {
   if (term === undefined) return () => true;
   const hasOtherTerms = createTextMatcher(otherTerms);

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { TopicSurface } from '../../components/TopicSurface';
 import type { TopicId } from '../../domain/topics';
 import { goBack } from '../../hooks/navigation';
-import { useStateSlice } from '../../store/StoreContext';
+import { useReadingState } from '../../hooks/useReadingState';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { FactList, type FactListItem } from '../library/FactList';
@@ -24,7 +24,7 @@ function TopicOverview({ topicId }: { readonly topicId: TopicId }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const { catalogue, readFactIds } = useStateSlice('catalogue', 'readFactIds');
+  const { catalogue, readFactIds } = useReadingState();
   const facts = catalogue.activeFactsByTopic[topicId];
   const readFacts = facts.filter((fact) => readFactIds.has(fact.id));
   const items: FactListItem[] =
