@@ -10,9 +10,14 @@ interface SystemSettingsLinks {
 
 export function useSystemSettings(): SystemSettingsLinks {
   const { t } = useTranslation();
-  const { system } = useServices();
+  const { logError, system } = useServices();
   const showToast = useToast();
-  const showFailure = (): void => showToast({ message: t('common.openFailed') });
+
+  function showFailure(error: unknown): void {
+    logError('Opening the system settings failed', error);
+    showToast({ message: t('common.openFailed') });
+  }
+
   return {
     openAppSettings: () => void system.openAppSettings().catch(showFailure),
     openSubscriptionSettings: () => void system.openSubscriptionSettings().catch(showFailure),

@@ -11,13 +11,17 @@ interface ProductsQuery {
 }
 
 export function useProducts(): ProductsQuery {
-  const { billing } = useServices();
+  const { billing, logError } = useServices();
   const [products, setProducts] = useState<readonly Product[] | null>(null);
   const isLoading = products === null;
 
   useEffect(() => {
-    if (isLoading) billing.getProducts().then(setProducts, () => setProducts([]));
-  }, [billing, isLoading]);
+    if (!isLoading) return;
+    billing.getProducts().then(setProducts, (error) => {
+      logError('Loading the products failed', error);
+      setProducts([]);
+    });
+  }, [billing, isLoading, logError]);
 
   return { isLoading, products: products ?? [], reloadProducts: () => setProducts(null) };
 }
