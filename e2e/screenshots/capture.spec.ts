@@ -34,7 +34,7 @@ async function captureScene(page, { sceneName, locale, deviceName }) {
     data: { ...data, settings: { ...data.settings, locale } },
   });
   await page.addStyleTag({
-    content: '[aria-label="Developer panel"], .__expo_fast_refresh { display: none }',
+    content: '[aria-label="Developer panel"], .__expo_fast_refresh { display: none !important }',
   });
   await run?.(createSceneDriver(page, createI18n(locale).t));
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
